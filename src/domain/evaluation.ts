@@ -1,0 +1,47 @@
+import { assessRooms, type AssessedRoom } from './assessment';
+import { getCurrentOutdoor, type HomeState } from './homeState';
+import { getSentTodayCount, selectNotifications, selectSuggestions } from './notificationPolicy';
+import type { Recommendation } from './recommendation';
+import { advanceRecommendation, applyNotification } from './recommendationState';
+import type { Settings } from './settings';
+import { getLocalDate, type Timestamp } from './time';
+
+export interface Evaluation {
+  /** Every room, with its next recommendation. */
+  rooms: AssessedRoom[];
+  notifiedRooms: AssessedRoom[];
+  /** Rooms whose delivered notification no longer applies. */
+  dismissedRooms: AssessedRoom[];
+  dailyCounter: Pick<Settings, 'notifDay' | 'notifSentToday'>;
+}
+
+/** Runs the state machine and the notification policy once. */
+export function evaluateHome(home: HomeState, canNotify: boolean, now: Timestamp): Evaluation {
+  const { settings } = home;
+  const outdoor = getCurrentOutdoor(home, now);
+  const assessedRooms = assessRooms(home, now);
+  const advancedRooms = assessedRooms.map((room) => ({
+    ...room,
+    recommendation: advanceRecommendation(room, outdoor, settings.cooldownMin, now),
+  }));
+  const suggestedRooms = selectSuggestions(advancedRooms, settings, now);
+  const notifiedRooms = canNotify ? selectNotifications(suggestedRooms, settings, now) : [];
+
+  function getNextRecommendation(room: AssessedRoom): Recommendation {
+    if (notifiedRooms.includes(room)) return applyNotification(room.recommendation, now);
+    if (suggestedRooms.includes(room)) return { ...room.recommendation, state: 'suggested' };
+    return room.recommendation;
+  }
+
+  return {
+    rooms: advancedRooms.map((room) => ({ ...room, recommendation: getNextRecommendation(room) })),
+    notifiedRooms,
+    dismissedRooms: assessedRooms.filter(
+      (room) => room.recommendation.hasActiveNotification && !room.needsVentilation,
+    ),
+    dailyCounter: {
+      notifDay: getLocalDate(now),
+      notifSentToday: getSentTodayCount(settings, now) + notifiedRooms.length,
+    },
+  };
+}
