@@ -1,0 +1,4 @@
+import { CORE_TABLES_MIGRATION } from './001_coreTables';
+
+/** Append only: a released migration is never edited. The array length is the format version. */
+export const MIGRATIONS: readonly string[] = [CORE_TABLES_MIGRATION];
