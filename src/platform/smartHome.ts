@@ -1,6 +1,17 @@
 import type { Accessory, HubCredentials, SensorValue, SmartHomeAccess } from '../domain/sensor';
 import type { Timestamp } from '../domain/time';
 
+/** The rejection of a `SmartHome` request. `access` is the cause that the user is shown. */
+export class SmartHomeAccessError extends Error {
+  readonly access: SmartHomeAccess;
+
+  constructor(access: SmartHomeAccess) {
+    super(`access must be granted, got ${access}`);
+    this.name = 'SmartHomeAccessError';
+    this.access = access;
+  }
+}
+
 /** Read-only access to the user's sensors. An implementation connects on first use. */
 export interface SmartHome {
   /** Whether `requestAccess` needs the address and token of a hub. */
@@ -11,7 +22,7 @@ export interface SmartHome {
   revokeAccess(): Promise<void>;
   /** The address of the hub for display, or null when none is stored. */
   getHubAddress(): Promise<string | null>;
-  /** Rejects when the listing is unavailable; an empty array means that there are no sensors. */
+  /** Rejects with `SmartHomeAccessError`; an empty array means that there are no sensors. */
   listAccessories(): Promise<Accessory[]>;
   /** Lists values from `startTime` to now, oldest first. A steady value is repeated. */
   listHistory(accessoryId: string, startTime: Timestamp): Promise<SensorValue[]>;
