@@ -1,8 +1,6 @@
-import { createNamedParameters, type Connection } from './connection';
-import type { Climate } from '../domain/psychrometrics';
+import type { Connection } from './connection';
 import type { Reading } from '../domain/reading';
 import type { Timestamp } from '../domain/time';
-import type { TimeBucket, TimeGrid } from '../domain/timeGrid';
 
 /** Within one 5 min interval, only a room's latest sensor reading is kept. */
 export async function upsertReadings(connection: Connection, readings: Reading[]): Promise<void> {
@@ -32,21 +30,6 @@ export function listLatestReadings(connection: Connection, now: Timestamp): Prom
        ORDER BY takenAt DESC, source = 'manual' DESC LIMIT 1
      )`,
     [now],
-  );
-}
-
-/** Lists the mean climate of each bucket of `grid` that has readings, oldest first. */
-export function listReadingMeans(
-  connection: Connection,
-  roomId: string,
-  { startTime, endTime, bucketMs }: TimeGrid,
-): Promise<TimeBucket<Climate>[]> {
-  return connection.getAllAsync<TimeBucket<Climate>>(
-    `SELECT takenAt - (takenAt - $startTime) % $bucketMs AS startTime,
-            avg(tempC) AS tempC, avg(rh) AS rh
-     FROM readings WHERE roomId = $roomId AND takenAt >= $startTime AND takenAt < $endTime
-     GROUP BY 1 ORDER BY 1`,
-    createNamedParameters({ roomId, startTime, endTime, bucketMs }),
   );
 }
 

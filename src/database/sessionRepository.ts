@@ -1,21 +1,12 @@
 import { createNamedParameters, type Connection } from './connection';
 import type { Timestamp } from '../domain/time';
+import { getGridBounds, type TimeGrid } from '../domain/timeGrid';
 import type { CompletedSession, VentilationSession } from '../domain/ventilationSession';
 
-type SessionRow<Session> = Omit<Session, 'triggeredByRecommendation'> & {
+export type SessionRow<Session> = Omit<Session, 'triggeredByRecommendation'> & {
   triggeredByRecommendation: 0 | 1;
 };
 type SessionEnd = Pick<CompletedSession, 'roomId' | 'endedAt'>;
-
-interface SessionFilter {
-  roomId: string;
-  /** Inclusive bounds of `endedAt`. */
-  minEndedAt: Timestamp;
-  maxEndedAt: Timestamp;
-  limit?: number;
-}
-
-const NO_LIMIT = -1;
 
 export async function upsertSession(
   connection: Connection,
@@ -53,18 +44,20 @@ export async function findRunningSession(
   return row && parseSessionRow(row);
 }
 
-/** Lists a room's completed sessions, newest first. */
-export async function listCompletedSessions(
+/** Lists the start of each completed session of a room that started within `grid`. */
+export async function listSessionStarts(
   connection: Connection,
-  { roomId, minEndedAt, maxEndedAt, limit = NO_LIMIT }: SessionFilter,
-): Promise<CompletedSession[]> {
-  const rows = await connection.getAllAsync<SessionRow<CompletedSession>>(
-    `SELECT * FROM ventilation_sessions
-     WHERE roomId = ? AND status = 'completed' AND endedAt BETWEEN ? AND ?
-     ORDER BY endedAt DESC LIMIT ?`,
-    [roomId, minEndedAt, maxEndedAt, limit],
+  roomId: string,
+  grid: TimeGrid,
+): Promise<Timestamp[]> {
+  // The endedAt condition is implied by the others, and lets SQLite use the index.
+  const rows = await connection.getAllAsync<{ startedAt: Timestamp }>(
+    `SELECT startedAt FROM ventilation_sessions
+     WHERE roomId = $roomId AND status = 'completed' AND endedAt >= $startTime
+       AND startedAt >= $startTime AND startedAt < $endTime`,
+    createNamedParameters({ roomId, ...getGridBounds(grid) }),
   );
-  return rows.map(parseSessionRow);
+  return rows.map(({ startedAt }) => startedAt);
 }
 
 /** Lists the end of each room's last session that was completed by `now`. */
@@ -79,6 +72,8 @@ export function listLastSessionEnds(connection: Connection, now: Timestamp): Pro
   );
 }
 
-function parseSessionRow<Session extends VentilationSession>(row: SessionRow<Session>): Session {
+export function parseSessionRow<Session extends VentilationSession>(
+  row: SessionRow<Session>,
+): Session {
   return { ...row, triggeredByRecommendation: row.triggeredByRecommendation === 1 } as Session;
 }

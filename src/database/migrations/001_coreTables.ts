@@ -33,6 +33,10 @@ export const CORE_TABLES_MIGRATION = `
   CREATE UNIQUE INDEX readings_sensor_per_5_min
     ON readings (roomId, takenAt / 300000) WHERE source = 'sensor';
 
+  -- Covers every column; otherwise the planner prefers to scan the room's sensor readings.
+  CREATE INDEX readings_manual_by_room
+    ON readings (roomId, takenAt, tempC, rh, id) WHERE source = 'manual';
+
   CREATE TABLE outdoor_snapshots (
     source TEXT NOT NULL CHECK (source IN ('manual', 'sensor', 'weather')),
     fetchedAt INTEGER NOT NULL,
