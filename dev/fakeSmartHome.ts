@@ -43,20 +43,21 @@ export function createFakeSmartHome(clock: Clock): FakeSmartHome {
   /** Newest first. */
   const overrides: (SensorValue & { accessoryId: string })[] = [];
 
-  function getValue(
-    { accessoryId, profile }: FakeAccessory,
-    characteristic: Characteristic,
+  function listValues(
+    { accessoryId, characteristics, profile }: FakeAccessory,
     measuredAt: Timestamp,
-  ): SensorValue {
-    const override = overrides.find(
-      (candidate) =>
-        candidate.accessoryId === accessoryId &&
-        candidate.characteristic === characteristic &&
-        candidate.measuredAt <= measuredAt,
-    );
+  ): SensorValue[] {
     const { tempC, rh } = generateClimate(profile, measuredAt);
     const generated = { temp: tempC, humidity: rh, wind: WIND_KMH, precipitation: 0 };
-    return { characteristic, value: override?.value ?? generated[characteristic], measuredAt };
+    return characteristics.map((characteristic) => {
+      const override = overrides.find(
+        (candidate) =>
+          candidate.accessoryId === accessoryId &&
+          candidate.characteristic === characteristic &&
+          candidate.measuredAt <= measuredAt,
+      );
+      return { characteristic, value: override?.value ?? generated[characteristic], measuredAt };
+    });
   }
 
   function isReporting(accessoryId: string): boolean {
@@ -72,12 +73,10 @@ export function createFakeSmartHome(clock: Clock): FakeSmartHome {
 
   function listCharacteristics(accessory: FakeAccessory): Accessory[] {
     const { characteristics, profile, ...description } = accessory;
-    return characteristics.map((characteristic) => ({
+    return listValues(accessory, clock.getNow()).map((value) => ({
       ...description,
-      characteristic,
-      currentValue: isReporting(accessory.accessoryId)
-        ? getValue(accessory, characteristic, clock.getNow())
-        : null,
+      characteristic: value.characteristic,
+      currentValue: isReporting(accessory.accessoryId) ? value : null,
     }));
   }
 
@@ -101,11 +100,8 @@ export function createFakeSmartHome(clock: Clock): FakeSmartHome {
       if (mode === 'slow') return new Promise(() => undefined);
       const accessory = home.accessories.find((candidate) => candidate.accessoryId === accessoryId);
       if (!accessory) return [];
-      return listHistoryTimes(startTime, clock.getNow()).flatMap((time) =>
-        accessory.characteristics.map((characteristic) =>
-          getValue(accessory, characteristic, time),
-        ),
-      );
+      const times = listHistoryTimes(startTime, clock.getNow());
+      return times.flatMap((time) => listValues(accessory, time));
     },
     subscribe: (accessoryId, listener) => {
       const subscription = { accessoryId, listener };
