@@ -1,0 +1,6 @@
+import type { SmartHomeAccess } from '../../domain/sensor';
+import { SmartHomeAccessError } from '../smartHome';
+
+export function isAccessError(error: unknown, access: SmartHomeAccess): boolean {
+  return error instanceof SmartHomeAccessError && error.access === access;
+}
