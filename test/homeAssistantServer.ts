@@ -29,8 +29,10 @@ export interface HomeAssistantServer {
   dropConnections(): void;
   /** Drops the connections and rejects the current token. `credentials` gets a new one. */
   revokeToken(): void;
-  /** Counts the client sockets that are connecting, open or closing. */
+  /** Counts the sockets that are not yet closed, on both the client and the server side. */
   countSockets(): number;
+  /** Counts the client sockets that have completed the WebSocket handshake and are open. */
+  countOpenSockets(): number;
   /** Also restores the global `WebSocket`. */
   stopServer(): Promise<void>;
 }
@@ -69,7 +71,11 @@ export async function startHomeAssistantServer(
       server.dropConnections();
     },
     countSockets: () =>
-      clientSockets.filter((socket) => socket.readyState !== WebSocket.CLOSED).length,
+      [...clientSockets, ...socketServer.clients].filter(
+        (socket) => socket.readyState !== WebSocket.CLOSED,
+      ).length,
+    countOpenSockets: () =>
+      clientSockets.filter((socket) => socket.readyState === WebSocket.OPEN).length,
     stopServer: async () => {
       globalThis.WebSocket = originalWebSocket;
       clientSockets.forEach((socket) => socket.terminate());

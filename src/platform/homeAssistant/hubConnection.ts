@@ -57,14 +57,13 @@ async function initializeConnection(
   listener?: HubListener,
 ): Promise<HubConnection> {
   const { signal } = controller;
-  const connection = await createConnection({
-    createSocket: () => openSocket(credentials, signal),
-  });
+  const socket = await openSocket(credentials, signal);
+  // Registered before the library's listener, which then schedules no reconnection.
+  socket.addEventListener('close', () => controller.abort());
+  const connection = await createConnection({ createSocket: async () => socket });
   signal.addEventListener('abort', () => connection.close());
-  connection.addEventListener('disconnected', () => {
-    connection.close();
-    controller.abort();
-  });
+  // The library also disconnects on a frame that is not JSON, without waiting for `close`.
+  connection.addEventListener('disconnected', () => controller.abort());
 
   const config = await getConfig(connection);
   // A hub that is starting has only some of its entities, and the others would count as removed.
