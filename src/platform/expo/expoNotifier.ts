@@ -17,7 +17,7 @@ export interface NotifierLabels {
   snoozeAction: string;
 }
 
-/** iOS truncates a date trigger to whole seconds, and rejects it unless it is still in the future. */
+/** iOS truncates a date trigger to whole seconds, and rejects it if that is in the past. */
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
 const CONTENT_BY_KIND: Record<NotificationKind, Notifications.NotificationContentInput> = {
