@@ -59,6 +59,7 @@ export function planSync(input: SyncInput, now: Timestamp, createId: () => strin
   const unsyncedRooms = rooms.filter((room) => !homeRooms.some(({ id }) => id === room.homeRoomId));
   const addedRooms: Room[] = [];
   for (const homeRoom of newHomeRooms) {
+    if (rooms.some(({ homeRoomId }) => homeRoomId === homeRoom.id)) continue;
     // The user's own room of that name offers the sensors through `findLinkSuggestion` instead.
     if (isNameTaken(homeRoom.name, unsyncedRooms)) continue;
     addedRooms.push({
