@@ -20,7 +20,7 @@ export interface AccessoryHistory {
 const MAX_HISTORY_MS = 30 * DAY_MS;
 
 /** Bounds both the computation and the number of samples of one batch. */
-const VALUES_PER_BATCH = 160;
+const VALUES_PER_BATCH = 100;
 
 export function getImportStart(importedUntil: Timestamp | null, now: Timestamp): Timestamp {
   const earliestTime = now - MAX_HISTORY_MS;
