@@ -23,14 +23,14 @@ export const BEDROOM_TEMP_SENSOR: FakeAccessory = {
   profile: BEDROOM_PROFILE,
 };
 
-export const BEDROOM_HUMIDITY_SENSOR: FakeAccessory = {
+const BEDROOM_HUMIDITY_SENSOR: FakeAccessory = {
   ...BEDROOM_TEMP_SENSOR,
   accessoryId: 'bedroom-humidity',
   characteristics: ['humidity'],
   name: 'Bedroom hygrometer',
 };
 
-export const LIVING_ROOM_TEMP_SENSOR: FakeAccessory = {
+const LIVING_ROOM_TEMP_SENSOR: FakeAccessory = {
   accessoryId: 'living-room-temp',
   characteristics: ['temp'],
   name: 'Living room thermometer',
@@ -41,7 +41,7 @@ export const LIVING_ROOM_TEMP_SENSOR: FakeAccessory = {
   profile: LIVING_ROOM_PROFILE,
 };
 
-export const LIVING_ROOM_HUMIDITY_SENSOR: FakeAccessory = {
+const LIVING_ROOM_HUMIDITY_SENSOR: FakeAccessory = {
   ...LIVING_ROOM_TEMP_SENSOR,
   accessoryId: 'living-room-humidity',
   characteristics: ['humidity'],
