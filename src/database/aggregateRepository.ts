@@ -1,49 +1,60 @@
-import type { Connection } from './connection';
+import { createNamedParameters, type Connection } from './connection';
 import type { ReadingMean } from '../domain/chartSeries';
 import type { OutdoorTempTotal } from '../domain/moldRisk';
 import type { Climate } from '../domain/psychrometrics';
-import type { BucketValues, TimeGrid } from '../domain/timeGrid';
-
-// Each query scans one index range for each bucket. The rowid of json_each is the array index, and
-// SQLite knows that it ascends, so grouping by it needs no sort.
+import { HOUR_MS } from '../domain/time';
+import { getGridBounds, type BucketValues, type TimeGrid } from '../domain/timeGrid';
 
 type BucketRow<Value> = Value & { bucketIndex: number };
+
+// A join with json_each(grid) scans one index range for each bucket. json_each returns its rows in
+// rowid order, so grouping by rowid needs no sort, unlike grouping by key.
+const MEANS_FROM_READINGS_SQL = `
+  SELECT buckets.key AS bucketIndex, avg(tempC) AS tempC, avg(rh) AS rh,
+         min(takenAt) AS firstTakenAt, max(takenAt) AS lastTakenAt
+  FROM json_each(?) AS buckets CROSS JOIN readings
+  WHERE roomId = ? AND takenAt >= buckets.value ->> 0 AND takenAt < buckets.value ->> 1
+  GROUP BY buckets.rowid`;
+
+const MEANS_FROM_HOURLY_TOTALS_SQL = `
+  SELECT buckets.key AS bucketIndex,
+         sum(tempSumC) / sum(readingCount) AS tempC, sum(rhSum) / sum(readingCount) AS rh,
+         min(firstTakenAt) AS firstTakenAt, max(lastTakenAt) AS lastTakenAt
+  FROM json_each(?) AS buckets CROSS JOIN hourly_reading_totals
+  WHERE roomId = ? AND hourStart >= buckets.value ->> 0 AND hourStart < buckets.value ->> 1
+  GROUP BY buckets.rowid`;
 
 export async function listReadingMeans(
   connection: Connection,
   roomId: string,
   grid: TimeGrid,
 ): Promise<BucketValues<ReadingMean>> {
+  // False for buckets shorter than an hour, and in time zones with a fractional offset.
+  const isAlignedToUtcHours = grid.every(({ startTime }) => startTime % HOUR_MS === 0);
   const rows = await connection.getAllAsync<BucketRow<ReadingMean>>(
-    `SELECT buckets.rowid AS bucketIndex, avg(tempC) AS tempC, avg(rh) AS rh,
-            min(takenAt) AS firstTakenAt, max(takenAt) AS lastTakenAt
-     FROM json_each(?) AS buckets CROSS JOIN readings
-     WHERE roomId = ? AND takenAt >= buckets.value ->> 0 AND takenAt < buckets.value ->> 1
-     GROUP BY buckets.rowid`,
+    isAlignedToUtcHours ? MEANS_FROM_HOURLY_TOTALS_SQL : MEANS_FROM_READINGS_SQL,
     [serializeGrid(grid), roomId],
   );
   return alignRowsToGrid(rows, grid);
 }
 
-/** Uses one query, whatever the number of rooms. */
-export async function listReadingMeansByRoom(
+/** For each room and each 1 h bucket of `grid`, the mean of the UTC hour that starts in it. */
+export async function listHourlyMeansByRoom(
   connection: Connection,
   roomIds: string[],
   grid: TimeGrid,
 ): Promise<Map<string, BucketValues<Climate>>> {
+  // One JSON value for each room is faster to transfer than one row for each hour.
   const rows = await connection.getAllAsync<{ roomId: string; meansJson: string }>(
-    `SELECT roomIds.value AS roomId, (
-       SELECT json_group_array(json_object('bucketIndex', bucketIndex, 'tempC', tempC, 'rh', rh))
-       FROM (
-         SELECT buckets.rowid AS bucketIndex, avg(tempC) AS tempC, avg(rh) AS rh
-         FROM json_each(?) AS buckets CROSS JOIN readings
-         WHERE readings.roomId = roomIds.value
-           AND takenAt >= buckets.value ->> 0 AND takenAt < buckets.value ->> 1
-         GROUP BY buckets.rowid
-       )
-     ) AS meansJson
-     FROM json_each(?) AS roomIds`,
-    [serializeGrid(grid), JSON.stringify(roomIds)],
+    `SELECT roomId, json_group_array(json_object(
+       'bucketIndex', CAST((hourStart - $startTime) / ${HOUR_MS} AS INTEGER),
+       'tempC', tempSumC / readingCount, 'rh', rhSum / readingCount
+     )) AS meansJson
+     FROM hourly_reading_totals
+     WHERE roomId IN (SELECT value FROM json_each($roomIds))
+       AND hourStart >= $startTime AND hourStart < $endTime
+     GROUP BY roomId`,
+    createNamedParameters({ roomIds: JSON.stringify(roomIds), ...getGridBounds(grid) }),
   );
   return new Map(
     rows.map(({ roomId, meansJson }) => [
@@ -59,7 +70,7 @@ export async function listOutdoorTempTotals(
   grid: TimeGrid,
 ): Promise<BucketValues<OutdoorTempTotal>> {
   const rows = await connection.getAllAsync<BucketRow<OutdoorTempTotal>>(
-    `SELECT buckets.rowid AS bucketIndex, sum(tempC) AS tempSumC, count(*) AS snapshotCount
+    `SELECT buckets.key AS bucketIndex, sum(tempC) AS tempSumC, count(*) AS snapshotCount
      FROM json_each(?) AS buckets CROSS JOIN outdoor_snapshots
      WHERE fetchedAt >= buckets.value ->> 0 AND fetchedAt < buckets.value ->> 1
      GROUP BY buckets.rowid`,

@@ -17,6 +17,8 @@ interface MeasurementRow {
   outdoorRh: number;
 }
 
+const NO_LIMIT = -1;
+
 /**
  * Joins `sessions` to the last reading before its start (`reading_before`) and the first after its
  * end (`reading_after`). A manual reading wins a tie.
@@ -45,6 +47,7 @@ export async function listSessionMeasurements(
   connection: Connection,
   roomId: string,
   minEndedAt: Timestamp,
+  limit: number = NO_LIMIT,
 ): Promise<SessionMeasurement[]> {
   const rows = await connection.getAllAsync<MeasurementRow>(
     `SELECT endedAt - startedAt AS durationMs,
@@ -53,15 +56,16 @@ export async function listSessionMeasurements(
             snapshots.tempC AS outdoorTempC, snapshots.rh AS outdoorRh
      FROM ventilation_sessions AS sessions ${SESSION_READING_JOINS}
      CROSS JOIN outdoor_snapshots AS snapshots ON (snapshots.source, snapshots.fetchedAt) = (
-       SELECT source, fetchedAt FROM json_each(?) AS sources CROSS JOIN outdoor_snapshots
-       WHERE source = sources.value
-         AND fetchedAt BETWEEN sessions.startedAt - ${SNAPSHOT_MAX_AGE_MS} AND sessions.endedAt
-       ORDER BY sources.key, fetchedAt DESC LIMIT 1
+       SELECT sources.value, (
+         SELECT max(fetchedAt) FROM outdoor_snapshots WHERE source = sources.value
+           AND fetchedAt BETWEEN sessions.startedAt - ${SNAPSHOT_MAX_AGE_MS} AND sessions.endedAt
+       ) AS lastFetchedAt
+       FROM json_each(?) AS sources WHERE lastFetchedAt IS NOT NULL ORDER BY sources.rowid LIMIT 1
      )
      WHERE sessions.roomId = ? AND status = 'completed' AND endedAt >= ?
        AND reading_before.rh IS NOT NULL AND reading_after.rh IS NOT NULL
-     ORDER BY endedAt DESC`,
-    [JSON.stringify(OUTDOOR_SOURCES), roomId, minEndedAt],
+     ORDER BY endedAt DESC LIMIT ?`,
+    [JSON.stringify(OUTDOOR_SOURCES), roomId, minEndedAt, limit],
   );
   return rows.map((row) => ({
     durationMs: row.durationMs,

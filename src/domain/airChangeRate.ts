@@ -22,7 +22,7 @@ export const MAX_READING_LEAD_MS = 30 * MINUTE_MS;
 export const MAX_READING_LAG_MS = 15 * MINUTE_MS;
 
 export const MIN_RATE_SAMPLE_COUNT = 3;
-const MAX_RATE_SAMPLE_COUNT = 10;
+export const MAX_RATE_SAMPLE_COUNT = 10;
 const AIR_CHANGES_PER_HOUR_RANGE: NumberRange = { min: 0.5, max: 40 };
 
 /** Below this difference, a hygrometer's rounding dominates the result. */
@@ -44,7 +44,7 @@ export function estimateAirChangeRate(measurements: SessionMeasurement[]): AirCh
  * Tracer decay with water vapor as the tracer: n = −ln(Δe_after / Δe_before) / t, where Δe is
  * indoor minus outdoor vapor pressure and t is in hours. Returns null for an unusable measurement.
  */
-export function calculateAirChangesPerHour({
+function calculateAirChangesPerHour({
   durationMs,
   before,
   after,

@@ -15,7 +15,7 @@ export interface ChartPoint {
   hasSession: boolean;
 }
 
-/** Summarizes the bucket means, so that it agrees with the line. Interpolated points are omitted. */
+/** Summarizes the measured bucket means, so that it agrees with the line. */
 export interface SeriesSummary {
   min: number;
   max: number;
@@ -79,7 +79,7 @@ export function createChartSeries({ range, grid, means, sessionStarts }: ChartIn
   };
 }
 
-/** Fills the empty buckets between readings that are up to `MAX_INTERPOLATION_INTERVAL_MS` apart. */
+/** Fills the empty buckets between readings up to `MAX_INTERPOLATION_INTERVAL_MS` apart. */
 function interpolateGaps(means: BucketValues<ReadingMean>): BucketValues<Climate> {
   const climates = means.map((mean) => mean && { tempC: mean.tempC, rh: mean.rh });
   let startIndex = -1;

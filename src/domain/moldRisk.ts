@@ -67,7 +67,7 @@ export function calculateMoldRisk(input: MoldRiskInput): MoldRisk {
   const outdoorMeanC = outdoorMeansC.at(-1) ?? null;
   if (outdoorMeanC === null) return { level: 'unknown', missingInput: 'outdoor' };
 
-  const surface = estimateSurface(latestReading, outdoorMeanC, wallType);
+  const surface = estimateSurface(latestReading, outdoorMeanC, TEMPERATURE_FACTORS[wallType]);
   const hourlySurfaceRhs = listHourlySurfaceRhs(input);
   const latestPeriodRhs = listPeriodRhs(hourlySurfaceRhs, 0);
   return {
@@ -96,12 +96,11 @@ export function calculateOutdoorMeansC(
 }
 
 /** Steady-state heat flow; the air at the surface has the vapor pressure of the room. */
-function estimateSurface(
+export function estimateSurface(
   indoor: Climate,
   outdoorMeanC: number,
-  wallType: WallType,
+  temperatureFactor: number,
 ): SurfaceEstimate {
-  const temperatureFactor = TEMPERATURE_FACTORS[wallType];
   const surfaceTempC = Math.min(
     outdoorMeanC + temperatureFactor * (indoor.tempC - outdoorMeanC),
     indoor.tempC,
@@ -125,7 +124,7 @@ function listHourlySurfaceRhs({
     const indoor = indoorMeans.at(-1 - ageHours);
     const outdoorMeanC = outdoorMeansC.at(-1 - ageHours) ?? null;
     if (!indoor || outdoorMeanC === null) return null;
-    return estimateSurface(indoor, outdoorMeanC, wallType).surfaceRh;
+    return estimateSurface(indoor, outdoorMeanC, TEMPERATURE_FACTORS[wallType]).surfaceRh;
   });
 }
 

@@ -1,11 +1,16 @@
 import type { Dependencies } from './dependencies';
 import {
+  listHourlyMeansByRoom,
   listOutdoorTempTotals,
   listReadingMeans,
-  listReadingMeansByRoom,
 } from '../database/aggregateRepository';
+import type { Connection } from '../database/connection';
 import { listSessionMeasurements } from '../database/sessionMeasurementRepository';
-import { estimateAirChangeRate } from '../domain/airChangeRate';
+import {
+  estimateAirChangeRate,
+  MAX_RATE_SAMPLE_COUNT,
+  type AirChangeRate,
+} from '../domain/airChangeRate';
 import type { RoomState } from '../domain/homeState';
 import {
   calculateMoldRisk,
@@ -17,8 +22,10 @@ import {
 import { createPeakHumidityGrid, findPeakHumidity } from '../domain/peakHumidityHour';
 import { getRetentionStart } from '../domain/reading';
 import type { RoomInsights } from '../domain/roomInsights';
-import { HOUR_MS } from '../domain/time';
+import { HOUR_MS, type Timestamp } from '../domain/time';
 import { createRollingGrid } from '../domain/timeGrid';
+
+const RECENT_MEASUREMENT_COUNT = 3 * MAX_RATE_SAMPLE_COUNT;
 
 export function loadRoomInsights(
   { database, clock }: Dependencies,
@@ -28,9 +35,8 @@ export function loadRoomInsights(
     const now = clock.getNow();
     const grid = createPeakHumidityGrid(now);
     const hourlyMeans = await listReadingMeans(connection, roomId, grid);
-    const measurements = await listSessionMeasurements(connection, roomId, getRetentionStart(now));
     return {
-      airChangeRate: estimateAirChangeRate(measurements),
+      airChangeRate: await readAirChangeRate(connection, roomId, now),
       peakHumidity: findPeakHumidity(grid, hourlyMeans),
     };
   });
@@ -49,7 +55,7 @@ export function loadMoldRisks(
 
     const roomIds = rooms.map(({ room }) => room.id);
     const indoorGrid = createRollingGrid(now, HOUR_MS, INDOOR_HISTORY_HOURS);
-    const meansByRoomId = await listReadingMeansByRoom(connection, roomIds, indoorGrid);
+    const meansByRoomId = await listHourlyMeansByRoom(connection, roomIds, indoorGrid);
 
     return Object.fromEntries(
       rooms.map(({ room: { id, wallType }, latestReading }) => {
@@ -61,4 +67,23 @@ export function loadMoldRisks(
       }),
     );
   });
+}
+
+/** Reads the whole history only when the recent measurements have too few usable samples. */
+async function readAirChangeRate(
+  connection: Connection,
+  roomId: string,
+  now: Timestamp,
+): Promise<AirChangeRate> {
+  const minEndedAt = getRetentionStart(now);
+  const recentMeasurements = await listSessionMeasurements(
+    connection,
+    roomId,
+    minEndedAt,
+    RECENT_MEASUREMENT_COUNT,
+  );
+  const rate = estimateAirChangeRate(recentMeasurements);
+  const isWholeHistory = recentMeasurements.length < RECENT_MEASUREMENT_COUNT;
+  if (isWholeHistory || rate.sampleCount === MAX_RATE_SAMPLE_COUNT) return rate;
+  return estimateAirChangeRate(await listSessionMeasurements(connection, roomId, minEndedAt));
 }

@@ -1,3 +1,15 @@
+/** Trigger statements that rebuild the total of the hour that contains the OLD or NEW reading. */
+function createHourRebuildSql(row: 'OLD' | 'NEW'): string {
+  const hourStart = `${row}.takenAt / 3600000 * 3600000`;
+  return `
+    DELETE FROM hourly_reading_totals WHERE roomId = ${row}.roomId AND hourStart = ${hourStart};
+    INSERT INTO hourly_reading_totals
+    SELECT roomId, ${hourStart}, count(*), sum(tempC), sum(rh), min(takenAt), max(takenAt)
+    FROM readings
+    WHERE roomId = ${row}.roomId AND takenAt >= ${hourStart} AND takenAt < ${hourStart} + 3600000
+    GROUP BY roomId;`;
+}
+
 export const CORE_TABLES_MIGRATION = `
   CREATE TABLE rooms (
     id TEXT PRIMARY KEY,
@@ -36,6 +48,38 @@ export const CORE_TABLES_MIGRATION = `
   -- Covers every column; otherwise the planner prefers to scan the room's sensor readings.
   CREATE INDEX readings_manual_by_room
     ON readings (roomId, takenAt, tempC, rh, id) WHERE source = 'manual';
+
+  -- The readings of each UTC hour, written only by the triggers below. Long ranges read these rows.
+  CREATE TABLE hourly_reading_totals (
+    roomId TEXT NOT NULL REFERENCES rooms (id) ON DELETE CASCADE,
+    hourStart INTEGER NOT NULL,
+    readingCount INTEGER NOT NULL,
+    tempSumC REAL NOT NULL,
+    rhSum REAL NOT NULL,
+    firstTakenAt INTEGER NOT NULL,
+    lastTakenAt INTEGER NOT NULL,
+    PRIMARY KEY (roomId, hourStart)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TRIGGER readings_after_insert AFTER INSERT ON readings BEGIN
+    INSERT INTO hourly_reading_totals VALUES (
+      NEW.roomId, NEW.takenAt / 3600000 * 3600000, 1, NEW.tempC, NEW.rh, NEW.takenAt, NEW.takenAt
+    )
+    ON CONFLICT DO UPDATE SET
+      readingCount = readingCount + 1, tempSumC = tempSumC + NEW.tempC, rhSum = rhSum + NEW.rh,
+      firstTakenAt = min(firstTakenAt, NEW.takenAt), lastTakenAt = max(lastTakenAt, NEW.takenAt);
+  END;
+
+  CREATE TRIGGER readings_after_update AFTER UPDATE ON readings BEGIN
+    ${createHourRebuildSql('OLD')}
+    ${createHourRebuildSql('NEW')}
+  END;
+
+  -- When the room itself is deleted, the cascade deletes its totals.
+  CREATE TRIGGER readings_after_delete AFTER DELETE ON readings
+  WHEN EXISTS (SELECT 1 FROM rooms WHERE id = OLD.roomId) BEGIN
+    ${createHourRebuildSql('OLD')}
+  END;
 
   CREATE TABLE outdoor_snapshots (
     source TEXT NOT NULL CHECK (source IN ('manual', 'sensor', 'weather')),
