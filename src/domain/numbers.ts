@@ -4,6 +4,7 @@ export interface NumberRange {
   max: number;
 }
 
+const MINUS_SIGN_PATTERN = /^[-−–]\s*/;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 export function isInRange(value: number, range: NumberRange): boolean {
@@ -22,9 +23,13 @@ export function roundToDigits(value: number, fractionDigits: number): number {
 
 /** Parses a typed number with a decimal point or comma. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text
-    .trim()
-    .replace(/^[-−–]\s*/, '-')
-    .replace(',', '.');
+  const normalizedText = text.trim().replace(MINUS_SIGN_PATTERN, '-').replace(',', '.');
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : null;
+}
+
+export function toggleSign(text: string): string {
+  const trimmedText = text.trim().replace(/^\+/, '');
+  return MINUS_SIGN_PATTERN.test(trimmedText)
+    ? trimmedText.replace(MINUS_SIGN_PATTERN, '')
+    : `-${trimmedText}`;
 }

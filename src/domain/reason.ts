@@ -5,7 +5,7 @@ export type RecommendationStatus =
 
 /** The rule that decides a status. `absHumDifference` is indoor minus outdoor, in g/m³. */
 export type Reason =
-  | { code: 'aboveTargetRh'; absHumDifference: number; rh: number; targetRhMax: number }
+  | { code: 'aboveTargetRh'; absHumDifference: number }
   | { code: 'outdoorDrier'; absHumDifference: number }
   | { code: 'noRecentSession'; absHumDifference: number }
   | { code: 'rain'; precipMm: number }

@@ -78,3 +78,11 @@ export function getRoomNameKey(name: string): string {
 export function hasLinkedSensor(room: RoomInput): boolean {
   return room.tempSensorId !== null || room.humSensorId !== null;
 }
+
+export function getTargetRhRange({ targetRhMin, targetRhMax }: RoomInput): NumberRange {
+  return { min: targetRhMin, max: targetRhMax };
+}
+
+export function isAboveTargetRh(room: RoomInput, rh: number): boolean {
+  return rh > room.targetRhMax;
+}

@@ -5,6 +5,7 @@ import { calculateAbsoluteHumidity, type Climate } from './psychrometrics';
 import { isReadingStale, type Reading } from './reading';
 import type { Reason } from './reason';
 import { isInCooldown } from './recommendation';
+import { isAboveTargetRh } from './room';
 import { HOUR_MS, type Timestamp } from './time';
 
 /** The inputs that all rooms share. */
@@ -47,7 +48,7 @@ export function findReason(
 }
 
 function findHumidityReason(
-  { room: { targetRhMax }, recommendation, lastSessionEndedAt: endedAt }: RoomState,
+  { room, recommendation, lastSessionEndedAt: endedAt }: RoomState,
   reading: Reading,
   outdoor: Climate,
   now: Timestamp,
@@ -57,15 +58,14 @@ function findHumidityReason(
     return { code: 'outdoorNotDrier', absHumDifference, wouldCool: canCoolRoom(reading, outdoor) };
   }
 
-  const isHighPriority = reading.rh > targetRhMax && absHumDifference >= MIN_ABS_HUM_DIFFERENCE;
+  const isHighPriority =
+    isAboveTargetRh(room, reading.rh) && absHumDifference >= MIN_ABS_HUM_DIFFERENCE;
   const isDeferredByCooldown = isInCooldown(recommendation, now) && !isHighPriority;
   if (endedAt !== null && (reading.takenAt < endedAt || isDeferredByCooldown)) {
     return { code: 'recentSession', endedAt };
   }
 
-  if (isHighPriority) {
-    return { code: 'aboveTargetRh', absHumDifference, rh: reading.rh, targetRhMax };
-  }
+  if (isHighPriority) return { code: 'aboveTargetRh', absHumDifference };
   if (absHumDifference >= LARGE_ABS_HUM_DIFFERENCE) {
     return { code: 'outdoorDrier', absHumDifference };
   }

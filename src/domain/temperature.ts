@@ -1,6 +1,7 @@
 import type { NumberRange } from './numbers';
 
-export type TemperatureUnit = 'C' | 'F';
+export const TEMPERATURE_UNITS = ['C', 'F'] as const;
+export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 
 export function convertFromCelsius(tempC: number, unit: TemperatureUnit): number {
   return unit === 'F' ? (tempC * 9) / 5 + 32 : tempC;

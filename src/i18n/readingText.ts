@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+
+import { joinCaptionParts, type Formatter } from './formatter';
+import { isReadingStale, type Reading } from '../domain/reading';
+import type { Timestamp } from '../domain/time';
+
+/** States the source and the age of a room's latest reading. */
+export function getReadingCaption(
+  reading: Reading | null,
+  now: Timestamp,
+  t: TFunction,
+  { formatAge }: Formatter,
+): string {
+  if (!reading) return t('rooms.noReading');
+  const age = formatAge(reading.takenAt, now);
+  if (isReadingStale(reading.takenAt, now)) return t('rooms.lastReading', { age });
+  return joinCaptionParts(t(`reading.source.${reading.source}`), age);
+}
