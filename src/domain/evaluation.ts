@@ -1,18 +1,22 @@
 import { assessRooms, type AssessedRoom } from './assessment';
 import { getCurrentOutdoor, type HomeState } from './homeState';
 import { getSentTodayCount, selectNotifications, selectSuggestions } from './notificationPolicy';
+import type { OutdoorSnapshot } from './outdoor';
 import type { Recommendation } from './recommendation';
 import { advanceRecommendation, applyNotification } from './recommendationState';
 import type { Settings } from './settings';
 import { getLocalDate, type Timestamp } from './time';
 
 export interface Evaluation {
+  now: Timestamp;
+  /** The daily counter includes `notifiedRooms`. */
+  settings: Settings;
+  outdoor: OutdoorSnapshot | null;
   /** Every room, with its next recommendation. */
   rooms: AssessedRoom[];
   notifiedRooms: AssessedRoom[];
   /** Rooms whose delivered notification no longer applies. */
   dismissedRooms: AssessedRoom[];
-  dailyCounter: Pick<Settings, 'notifDay' | 'notifSentToday'>;
 }
 
 /** Runs the state machine and the notification policy once. */
@@ -34,14 +38,17 @@ export function evaluateHome(home: HomeState, canNotify: boolean, now: Timestamp
   }
 
   return {
+    now,
+    settings: {
+      ...settings,
+      notifDay: getLocalDate(now),
+      notifSentToday: getSentTodayCount(settings, now) + notifiedRooms.length,
+    },
+    outdoor,
     rooms: advancedRooms.map((room) => ({ ...room, recommendation: getNextRecommendation(room) })),
     notifiedRooms,
     dismissedRooms: assessedRooms.filter(
       (room) => room.recommendation.hasActiveNotification && !room.needsVentilation,
     ),
-    dailyCounter: {
-      notifDay: getLocalDate(now),
-      notifSentToday: getSentTodayCount(settings, now) + notifiedRooms.length,
-    },
   };
 }

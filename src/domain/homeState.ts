@@ -2,9 +2,9 @@ import { getHomeLocation } from './location';
 import { selectOutdoorSnapshot, type OutdoorSnapshot } from './outdoor';
 import type { Reading } from './reading';
 import type { Recommendation } from './recommendation';
-import type { Room } from './room';
+import { hasLinkedSensor, type Room } from './room';
 import type { Settings } from './settings';
-import type { Timestamp } from './time';
+import { HOUR_MS, type Timestamp } from './time';
 import type { VentilationSession } from './ventilationSession';
 
 export interface RoomState {
@@ -24,6 +24,18 @@ export interface HomeState {
   rooms: RoomState[];
 }
 
+const READING_INVITATION_MS = HOUR_MS;
+
 export function getCurrentOutdoor(home: HomeState, now: Timestamp): OutdoorSnapshot | null {
   return selectOutdoorSnapshot(home.latestSnapshots, getHomeLocation(home.settings), now);
+}
+
+/** Whether a room without sensors recently completed a session, and has no reading since. */
+export function needsReadingAfterSession(
+  { room, latestReading, lastSessionEndedAt: endedAt }: RoomState,
+  now: Timestamp,
+): boolean {
+  if (hasLinkedSensor(room) || endedAt === null || now - endedAt > READING_INVITATION_MS)
+    return false;
+  return latestReading === null || latestReading.takenAt < endedAt;
 }

@@ -1,5 +1,6 @@
 import { getPosition } from 'suncalc';
 
+import type { NumberRange } from './numbers';
 import type { Settings } from './settings';
 import type { Timestamp } from './time';
 
@@ -11,6 +12,12 @@ export interface Coordinates {
 export interface HomeLocation extends Coordinates {
   cityName: string | null;
 }
+
+export type LocationFailure = 'denied' | 'unavailable';
+export type LocationResult = 'located' | LocationFailure;
+
+export const LAT_RANGE: NumberRange = { min: -90, max: 90 };
+export const LON_RANGE: NumberRange = { min: -180, max: 180 };
 
 /** The apparent altitude of the sun's centre when its upper limb touches the horizon. */
 const SUNRISE_ALTITUDE_DEG = -0.27;

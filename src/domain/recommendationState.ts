@@ -39,6 +39,11 @@ export function applySnooze(recommendation: Recommendation, now: Timestamp): Rec
   return { ...recommendation, state: 'snoozed', snoozeUntil: now + SNOOZE_DURATION_MS };
 }
 
+export function removeSnooze(recommendation: Recommendation, now: Timestamp): Recommendation {
+  const state = isInCooldown(recommendation, now) ? 'cooldown' : 'idle';
+  return { ...recommendation, state, snoozeUntil: null };
+}
+
 export function applyCooldown(
   recommendation: Recommendation,
   cooldownMin: number,

@@ -1,3 +1,4 @@
+import type { AchievementId } from './achievement';
 import { clampToRange, isInRange, type NumberRange } from './numbers';
 import { getLocalDate, HOUR_MS, MINUTE_MS, type LocalDate, type Timestamp } from './time';
 
@@ -23,6 +24,10 @@ export interface CompletedSession extends VentilationSession {
   endedAt: Timestamp;
   status: 'completed';
 }
+
+export type CompletionResult =
+  | { outcome: 'completed'; streakDays: number; unlockedIds: AchievementId[] }
+  | { outcome: 'tooShort' | 'expired' | 'notRunning' };
 
 export const PLANNED_MIN_RANGE: NumberRange = { min: 1, max: 120 };
 export const SESSION_EXTENSION_MIN = 5;

@@ -1,4 +1,3 @@
-import type { Dependencies } from './dependencies';
 import type { Connection } from '../database/connection';
 import { listLatestSnapshots } from '../database/outdoorSnapshotRepository';
 import { listLatestReadings } from '../database/readingRepository';
@@ -9,10 +8,6 @@ import { getSettings } from '../database/settingsRepository';
 import type { HomeState } from '../domain/homeState';
 import { createRecommendation } from '../domain/recommendation';
 import type { Timestamp } from '../domain/time';
-
-export function loadHomeState({ database, clock }: Dependencies): Promise<HomeState> {
-  return database.runQuery((connection) => readHomeState(connection, clock.getNow()));
-}
 
 /** Uses a fixed number of queries, whatever the number of rooms. */
 export async function readHomeState(connection: Connection, now: Timestamp): Promise<HomeState> {

@@ -2,6 +2,7 @@ import type { Dependencies } from './dependencies';
 import type { NotificationId } from '../domain/notification';
 import type { PermissionStatus } from '../domain/permission';
 import { SECOND_MS, type Timestamp } from '../domain/time';
+import type { Notifier } from '../platform/notifier';
 import { applyTimeout } from '../platform/timeout';
 
 interface NotificationRequest {
@@ -14,39 +15,44 @@ interface NotificationRequest {
 export const NOTIFIER_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** A notifier that fails cannot deliver, so its failure is reported as `denied`. */
-export async function getNotificationPermission({
-  notifier,
-  logger,
-}: Dependencies): Promise<PermissionStatus> {
-  try {
-    return await applyTimeout(notifier.getPermission(), NOTIFIER_TIMEOUT_MS);
-  } catch (error) {
-    logger.logError('Notifier.getPermission', error);
-    return 'denied';
-  }
+export async function getNotificationPermission(
+  dependencies: Dependencies,
+): Promise<PermissionStatus> {
+  const result = await callNotifier(dependencies, (notifier) => notifier.getPermission());
+  return result === 'failed' ? 'denied' : result;
 }
 
-/** Resolves with whether it succeeded. It never rejects, because the data is already committed. */
+/** Resolves with whether the notifier accepted the request. */
 export async function scheduleNotification(
-  { notifier, logger }: Dependencies,
+  dependencies: Dependencies,
   { id, at, title, body }: NotificationRequest,
 ): Promise<boolean> {
-  try {
-    await applyTimeout(notifier.schedule(id, at, title, body), NOTIFIER_TIMEOUT_MS);
-    return true;
-  } catch (error) {
-    logger.logError('Notifier.schedule', error);
-    return false;
-  }
+  const result = await callNotifier(dependencies, (notifier) =>
+    notifier.schedule(id, at, title, body),
+  );
+  return result !== 'failed';
 }
 
 export async function cancelNotification(
-  { notifier, logger }: Dependencies,
+  dependencies: Dependencies,
   id: NotificationId,
 ): Promise<void> {
+  await callNotifier(dependencies, (notifier) => notifier.cancel(id));
+}
+
+export async function cancelAllNotifications(dependencies: Dependencies): Promise<void> {
+  await callNotifier(dependencies, (notifier) => notifier.cancelAll());
+}
+
+/** Never rejects or hangs, because the caller has already committed its data. */
+async function callNotifier<Result>(
+  { notifier, logger }: Dependencies,
+  callMethod: (notifier: Notifier) => Promise<Result>,
+): Promise<Result | 'failed'> {
   try {
-    await applyTimeout(notifier.cancel(id), NOTIFIER_TIMEOUT_MS);
+    return await applyTimeout(callMethod(notifier), NOTIFIER_TIMEOUT_MS);
   } catch (error) {
-    logger.logError('Notifier.cancel', error);
+    logger.logError('callNotifier', error);
+    return 'failed';
   }
 }

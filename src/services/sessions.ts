@@ -1,0 +1,71 @@
+import type { Dependencies } from './dependencies';
+import { cancelTimerAlert, scheduleTimerAlerts, type TimerAlertStatus } from './timerAlerts';
+import type { Connection } from '../database/connection';
+import {
+  findRunningSession,
+  listRunningSessions,
+  upsertSession,
+} from '../database/sessionRepository';
+import type { Timestamp } from '../domain/time';
+import {
+  applyDiscard,
+  applyExtension,
+  applyStop,
+  createSession,
+  isSessionExpired,
+  type SessionInput,
+  type VentilationSession,
+} from '../domain/ventilationSession';
+
+/** Does nothing when the room has a running session, so a double tap starts one. */
+export async function startSession(
+  dependencies: Dependencies,
+  input: SessionInput,
+): Promise<TimerAlertStatus> {
+  const { database, clock, createId } = dependencies;
+  await database.runTransaction(async (connection) => {
+    const now = clock.getNow();
+    await discardExpiredSessions(connection, now);
+    if (await findRunningSession(connection, input.roomId)) return;
+    await upsertSession(connection, createSession(createId(), input, now));
+  });
+  return scheduleTimerAlerts(dependencies);
+}
+
+export async function extendSession(
+  dependencies: Dependencies,
+  roomId: string,
+): Promise<TimerAlertStatus> {
+  await updateRunningSession(dependencies, roomId, applyExtension);
+  return scheduleTimerAlerts(dependencies);
+}
+
+export async function stopSession(dependencies: Dependencies, roomId: string): Promise<void> {
+  await updateRunningSession(dependencies, roomId, applyStop);
+  await cancelTimerAlert(dependencies, roomId);
+}
+
+export async function discardSession(dependencies: Dependencies, roomId: string): Promise<void> {
+  await updateRunningSession(dependencies, roomId, applyDiscard);
+  await cancelTimerAlert(dependencies, roomId);
+}
+
+export async function discardExpiredSessions(
+  connection: Connection,
+  now: Timestamp,
+): Promise<void> {
+  for (const session of await listRunningSessions(connection)) {
+    if (isSessionExpired(session, now)) await upsertSession(connection, applyDiscard(session, now));
+  }
+}
+
+function updateRunningSession(
+  { database, clock }: Dependencies,
+  roomId: string,
+  applyChange: (session: VentilationSession, now: Timestamp) => VentilationSession,
+): Promise<void> {
+  return database.runTransaction(async (connection) => {
+    const session = await findRunningSession(connection, roomId);
+    if (session) await upsertSession(connection, applyChange(session, clock.getNow()));
+  });
+}
