@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AssessedRoom } from '../domain/assessment';
+import type { OutdoorSnapshot } from '../domain/outdoor';
+import type { PermissionStatus } from '../domain/permission';
+import { EMPTY_SENSOR_PAIR } from '../domain/sensorPair';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import type { SmartHomeState, SyncFailure } from '../domain/smartHomeState';
+import type { Timestamp } from '../domain/time';
+import type { DeviceLocale } from '../platform/deviceLocale';
+import type { Dependencies } from '../services/dependencies';
+import type { RefreshResult } from '../services/outdoor';
+import type { OpenFailure } from '../services/storedData';
+import type { TimerAlertStatus } from '../services/timerAlerts';
+
+export interface Toast {
+  kind: 'success' | 'info' | 'error' | 'streak' | 'unlock';
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A copy of what the screens need. SQLite is the source of truth. */
+export interface AppState {
+  openStatus: 'opening' | 'ready' | OpenFailure;
+  locale: DeviceLocale;
+  isOnboardingCompleted: boolean;
+  /** The time of the last evaluation, at most a minute old while the app is in the foreground. */
+  now: Timestamp;
+  /** Increases with each evaluation, and makes `useQuery` load again. */
+  revision: number;
+  settings: Settings;
+  outdoor: OutdoorSnapshot | null;
+  rooms: AssessedRoom[];
+  weatherStatus: 'pending' | RefreshResult;
+  smartHome: SmartHomeState;
+  syncFailure: SyncFailure['status'] | null;
+  requiresHubCredentials: boolean;
+  /** null until it has been read. */
+  notificationPermission: PermissionStatus | null;
+  timerAlertStatus: TimerAlertStatus;
+  hasExactAlarmSetting: boolean;
+  isExactAlarmOffered: boolean;
+  toast: Toast | null;
+}
+
+/** What an action works with. */
+export interface ActionContext {
+  store: StoreApi<AppState>;
+  dependencies: Dependencies;
+}
+
+export function createAppStore(dependencies: Dependencies): StoreApi<AppState> {
+  return createStore<AppState>(() => ({
+    openStatus: 'opening',
+    locale: dependencies.getDeviceLocale(),
+    isOnboardingCompleted: false,
+    now: dependencies.clock.getNow(),
+    revision: 0,
+    settings: DEFAULT_SETTINGS,
+    outdoor: null,
+    rooms: [],
+    weatherStatus: dependencies.weatherSource ? 'pending' : 'skipped',
+    smartHome: {
+      isConnected: false,
+      syncedAt: null,
+      outdoorSensors: EMPTY_SENSOR_PAIR,
+      sensorLinks: [],
+    },
+    syncFailure: null,
+    requiresHubCredentials: dependencies.smartHome.requiresCredentials,
+    notificationPermission: null,
+    timerAlertStatus: 'scheduled',
+    hasExactAlarmSetting: dependencies.systemSettings.hasExactAlarmSetting,
+    isExactAlarmOffered: false,
+    toast: null,
+  }));
+}

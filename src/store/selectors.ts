@@ -1,0 +1,14 @@
+import type { AppState } from './appState';
+import type { AssessedRoom } from '../domain/assessment';
+import { isPairComplete } from '../domain/sensorPair';
+
+export function selectRoom({ rooms }: AppState, roomId: string | undefined): AssessedRoom | null {
+  return rooms.find(({ room }) => room.id === roomId) ?? null;
+}
+
+/** Whether the last refresh of a source of outdoor values failed. */
+export function selectIsOffline({ weatherStatus, syncFailure, smartHome }: AppState): boolean {
+  return (
+    weatherStatus === 'failed' || (syncFailure !== null && isPairComplete(smartHome.outdoorSensors))
+  );
+}

@@ -1,0 +1,42 @@
+import type { ActionContext } from './appState';
+import { refreshOutdoor } from './refreshSources';
+import { commitChange, logRejection } from './reloadState';
+import type { HomeLocation, LocationResult } from '../domain/location';
+import type { Settings } from '../domain/settings';
+import { enableDeviceLocation, setManualLocation } from '../services/location';
+import { changeSettings } from '../services/settings';
+
+export interface SettingsActions {
+  changeSettings(changes: Partial<Settings>): Promise<void>;
+  enableDeviceLocation(): Promise<LocationResult>;
+  setManualLocation(location: HomeLocation): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
+export function createSettingsActions(context: ActionContext): SettingsActions {
+  const { store, dependencies } = context;
+
+  async function commitLocationChange<Result>(write: Promise<Result>): Promise<Result> {
+    const result = await commitChange(context, write);
+    void logRejection(context, 'refreshOutdoor', refreshOutdoor(context));
+    return result;
+  }
+
+  return {
+    changeSettings: async (changes) => {
+      // Published before the write, because a native switch resets unless its value follows at once.
+      const { settings } = store.getState();
+      store.setState({ settings: { ...settings, ...changes } });
+      try {
+        await commitChange(context, changeSettings(dependencies, changes));
+      } catch (error) {
+        store.setState({ settings });
+        throw error;
+      }
+    },
+    enableDeviceLocation: () => commitLocationChange(enableDeviceLocation(dependencies)),
+    setManualLocation: (location) =>
+      commitLocationChange(setManualLocation(dependencies, location)),
+    openAppSettings: () => dependencies.systemSettings.openAppSettings(),
+  };
+}
