@@ -18,7 +18,12 @@ const FORBIDDEN_IMPORTS = {
 };
 
 // Metro does not tree-shake, so a package root would bundle every module of these packages.
-const PACKAGE_ROOTS = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/plus-jakarta-sans'];
+const PACKAGE_ROOTS = [
+  'date-fns',
+  'zod',
+  '@expo/vector-icons',
+  '@expo-google-fonts/plus-jakarta-sans',
+];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'coverage', 'test-results']),

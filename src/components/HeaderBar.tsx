@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Stack } from './Stack';
+import { BORDER_WIDTH, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+
+interface HeaderBarProps {
+  children: ReactNode;
+}
+
+/** Fixed bars limit their text size, so that they leave room for the content. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
+export function HeaderBar({ children }: HeaderBarProps): ReactNode {
+  const { colors } = useTheme();
+  const paddingTop = useSafeAreaInsets().top + SPACING.md;
+  return (
+    <Stack
+      isRow
+      style={[styles.bar, { paddingTop, backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: BORDER_WIDTH,
+  },
+});

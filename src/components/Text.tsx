@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        TEXT_STYLES[variant],
+        styles.text,
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
