@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { findCursorIndex, getPointX, type TimeScale } from './chartScale';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { ChartPoint, ChartSeries } from '../../domain/chartSeries';
+import { joinCaptionParts } from '../../i18n/formatter';
+import { useFormatter } from '../../store/LocalizationProvider';
+import { useAppState } from '../../store/StoreProvider';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+interface ChartCursorProps {
+  series: ChartSeries;
+  timeScale: TimeScale;
+  children: ReactNode;
+}
+
+const DRAG_THRESHOLD = 8;
+
+/**
+ * Shows the values under a tap or a horizontal drag; a second tap hides them. One cursor spans both
+ * charts, and moving it does not render them again.
+ */
+export function ChartCursor({
+  series: { points },
+  timeScale,
+  children,
+}: ChartCursorProps): ReactNode {
+  const { colors } = useTheme();
+  const [cursorX, setCursorX] = useState<number | null>(null);
+  const dragGesture = Gesture.Pan()
+    .withTestId('chart-drag')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => setCursorX(x));
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(({ x }) => setCursorX(cursorX === null ? x : null));
+  const cursorIndex = cursorX === null ? -1 : findCursorIndex(timeScale, points, cursorX);
+  const point = points[cursorIndex];
+
+  return (
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
+      <View collapsable={false} style={styles.charts}>
+        {children}
+        {point && (
+          <>
+            <View
+              style={[
+                styles.line,
+                { left: getPointX(timeScale, cursorIndex), backgroundColor: colors.text },
+              ]}
+            />
+            <PointReadout {...point} />
+          </>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function PointReadout({ startTime, climate, isInterpolated }: ChartPoint): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDayAndTime, formatRh, formatTemperature } = useFormatter();
+  const now = useAppState((state) => state.now);
+  return (
+    <Stack isRow gap="sm" style={[styles.readout, { backgroundColor: colors.toast }]}>
+      <Text variant="caption" color="onHero">
+        {formatDayAndTime(startTime, now)}
+      </Text>
+      <Text variant="bodyBold" color="onHero">
+        {climate && !isInterpolated
+          ? joinCaptionParts(formatRh(climate.rh), formatTemperature(climate.tempC))
+          : t('history.noValue')}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  charts: { gap: SPACING.md },
+  line: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+  readout: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    left: 0,
+    right: 0,
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.chip,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useReducer, useState } from 'react';
+
+import type { EntryFilter, EntryPage, HistoryEntry } from '../../domain/historyEntry';
+import type { Reading } from '../../domain/reading';
+import type { Timestamp } from '../../domain/time';
+import { useActions } from '../../store/StoreProvider';
+
+interface EntryPages {
+  /** null until the first page has loaded. */
+  entries: HistoryEntry[] | null;
+  hasFailed: boolean;
+  loadNextPage: () => void;
+  retryPage: () => void;
+  removeReading: (reading: Reading) => Promise<void>;
+}
+
+/** Accumulates pages. Its component must be mounted again when `roomId` or `filter` changes. */
+export function useEntryPages(roomId: string, filter: EntryFilter): EntryPages {
+  const { loadEntryPage, logError, removeManualReading } = useActions();
+  const [cursor, setCursor] = useState<Timestamp | null>(null);
+  const [pages, setPages] = useState<EntryPage[]>([]);
+  const [removedReadings, setRemovedReadings] = useState<Reading[]>([]);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [retryCount, retryPage] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadEntryPage(roomId, filter, cursor).then(
+      (page) => {
+        if (isCurrent) setPages((loadedPages) => [...loadedPages, page]);
+        setHasFailed(false);
+      },
+      (error: unknown) => {
+        logError('loadEntryPage', error);
+        setHasFailed(true);
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [loadEntryPage, logError, roomId, filter, cursor, retryCount]);
+
+  const entries = pages
+    .flatMap((page) => page.entries)
+    .filter((entry) => entry.kind === 'session' || !removedReadings.includes(entry.reading));
+  return {
+    entries: pages.length > 0 ? entries : null,
+    hasFailed,
+    retryPage,
+    loadNextPage: () => setCursor(pages.at(-1)?.nextCursor ?? cursor),
+    removeReading: async (reading) => {
+      await removeManualReading(reading);
+      setRemovedReadings((readings) => [...readings, reading]);
+    },
+  };
+}

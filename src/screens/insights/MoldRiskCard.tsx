@@ -1,0 +1,88 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { MoldRisk, MoldRiskLevel } from '../../domain/moldRisk';
+import { useFormatter } from '../../store/LocalizationProvider';
+import type { Tone } from '../../theme/colors';
+
+interface MoldRiskCardProps {
+  risk: MoldRisk;
+  onPress: () => void;
+}
+
+type EstimatedRisk = Exclude<MoldRisk, { level: 'unknown' }>;
+
+const LEVEL_APPEARANCES: Record<MoldRiskLevel, { icon: IconName; tone: Tone }> = {
+  unknown: { icon: 'water-outline', tone: 'neutral' },
+  low: { icon: 'water-check-outline', tone: 'primary' },
+  elevated: { icon: 'water-alert-outline', tone: 'accent' },
+  high: { icon: 'water-alert', tone: 'danger' },
+};
+
+const METER_LEVELS: MoldRiskLevel[] = ['low', 'elevated', 'high'];
+const HOURS_PER_DAY = 24;
+
+export function MoldRiskCard({ risk, onPress }: MoldRiskCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatRh, formatTemperature } = useFormatter();
+  const { icon, tone } = LEVEL_APPEARANCES[risk.level];
+  const caption =
+    risk.level === 'unknown'
+      ? t(`mold.missingInput.${risk.missingInput}`)
+      : t('mold.surface', {
+          temperature: formatTemperature(risk.surfaceTempC, 0),
+          rh: formatRh(risk.surfaceRh),
+        });
+  return (
+    <Card accessibilityHint={t('mold.explain')} onPress={onPress}>
+      <Stack isRow>
+        <IconTile isLarge icon={icon} tone={tone} />
+        <Stack isFlexible gap="none">
+          <Text variant="titleSmall">{t(`mold.level.${risk.level}`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        </Stack>
+        <Icon name="information-outline" color="textSecondary" />
+      </Stack>
+      {risk.level !== 'unknown' && (
+        <>
+          <Stack isRow gap="xs">
+            {METER_LEVELS.map((level, index) => (
+              <Stack key={level} isFlexible>
+                <ProgressBar
+                  fraction={index <= METER_LEVELS.indexOf(risk.level) ? 1 : 0}
+                  color={tone === 'accent' ? 'accentGraphic' : tone}
+                />
+              </Stack>
+            ))}
+          </Stack>
+          <Text color="textSecondary">
+            {getCriticalHoursText(risk, t)}{' '}
+            <Trans
+              i18nKey="mold.safeRh"
+              values={{ rh: formatRh(Math.floor(risk.maxSafeRh)) }}
+              components={{ bold: <Text variant="bodyBold" /> }}
+            />
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+function getCriticalHoursText(
+  { criticalHourCount: critical, measuredHourCount: measured }: EstimatedRisk,
+  t: TFunction,
+): string {
+  if (measured <= 1) return t('mold.presentOnly');
+  if (measured < HOURS_PER_DAY) return t('mold.criticalMeasuredHours', { critical, measured });
+  return critical === 0 ? t('mold.noCriticalHours') : t('mold.criticalHours', { critical });
+}
