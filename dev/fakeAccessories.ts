@@ -23,7 +23,7 @@ export const BEDROOM_TEMP_SENSOR: FakeAccessory = {
   profile: BEDROOM_PROFILE,
 };
 
-const BEDROOM_HUMIDITY_SENSOR: FakeAccessory = {
+export const BEDROOM_HUMIDITY_SENSOR: FakeAccessory = {
   ...BEDROOM_TEMP_SENSOR,
   accessoryId: 'bedroom-humidity',
   characteristics: ['humidity'],
