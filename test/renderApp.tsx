@@ -1,0 +1,90 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Alert, AppState, type AppStateStatus, type Role } from 'react-native';
+
+import { createTestDependencies } from './testDependencies';
+import { RECORDED_LOCATION_SETTINGS } from '../dev/fakeWeather';
+import { seedDatabase, type Fixture } from '../dev/seedDatabase';
+import { App } from '../src/App';
+import type { Dependencies } from '../src/services/dependencies';
+
+/** Longer than each animation and delay of the app, and shorter than each of its timeouts. */
+const FLUSH_STEP_MS = 150;
+const FLUSH_STEP_COUNT = 3;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  jest.spyOn(Alert, 'alert');
+  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'warn');
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});
+
+/** Test dependencies whose database holds `fixture` and the location of the recorded weather. */
+export async function createSeededDependencies(fixture: Fixture = {}) {
+  const dependencies = createTestDependencies();
+  await seedDatabase(dependencies.database, {
+    ...fixture,
+    settings: { ...RECORDED_LOCATION_SETTINGS, ...fixture.settings },
+  });
+  return dependencies;
+}
+
+export async function renderApp(dependencies: Dependencies) {
+  render(<App dependencies={dependencies} />);
+  await flushUpdates();
+}
+
+export async function launchApp(fixture?: Fixture) {
+  const dependencies = await createSeededDependencies(fixture);
+  await renderApp(dependencies);
+  return dependencies;
+}
+
+/** Runs the JavaScript timers. The app's clock is `dependencies.clock`, and does not move. */
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** React commits at the end of each step, so a chain of effects needs several. */
+export async function flushUpdates() {
+  for (let step = 0; step < FLUSH_STEP_COUNT; step++) await advanceTimers(FLUSH_STEP_MS);
+}
+
+export async function pressControl(name: string | RegExp, role: Role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(screen.getByLabelText(name));
+  await flushUpdates();
+}
+
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export function getLastAlert() {
+  const [title, message, buttons = []] = jest.mocked(Alert.alert).mock.lastCall ?? [];
+  return { title, message, buttons };
+}
+
+export async function pressAlertButton(text: string) {
+  const button = getLastAlert().buttons.find((candidate) => candidate.text === text);
+  if (!button) throw new Error(`text must label a button of the last alert, got "${text}"`);
+  act(() => void button.onPress?.());
+  await flushUpdates();
+}
+
+export async function changeAppState(status: AppStateStatus) {
+  act(() => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
+  });
+  await flushUpdates();
+}
