@@ -44,13 +44,15 @@ export function removeSnooze(recommendation: Recommendation, now: Timestamp): Re
   return { ...recommendation, state, snoozeUntil: null };
 }
 
+/** A snooze is kept only when it ends after the cooldown. */
 export function applyCooldown(
   recommendation: Recommendation,
   cooldownMin: number,
   now: Timestamp,
 ): Recommendation {
   const cooldownUntil = now + cooldownMin * MINUTE_MS;
-  return { ...recommendation, state: 'cooldown', cooldownUntil, snoozeUntil: null };
+  const snoozeUntil = getActiveSnoozeEnd(recommendation, cooldownUntil);
+  return { ...recommendation, state: 'cooldown', cooldownUntil, snoozeUntil };
 }
 
 function getNextState(
