@@ -33,8 +33,10 @@ export function evaluateHome(home: HomeState, canNotify: boolean, now: Timestamp
 
   function getNextRecommendation(room: AssessedRoom): Recommendation {
     if (notifiedRooms.includes(room)) return applyNotification(room.recommendation, now);
-    if (suggestedRooms.includes(room)) return { ...room.recommendation, state: 'suggested' };
-    return room.recommendation;
+    // A notification in this evaluation disqualifies the remaining normal-priority rooms.
+    const isSuggested =
+      suggestedRooms.includes(room) && (room.priority === 'high' || notifiedRooms.length === 0);
+    return isSuggested ? { ...room.recommendation, state: 'suggested' } : room.recommendation;
   }
 
   return {
