@@ -72,8 +72,9 @@ export function meetsCompletionThreshold(session: VentilationSession, now: Times
   return getCreditedMs(session, now) >= COMPLETION_THRESHOLD_MIN * MINUTE_MS;
 }
 
+/** Symmetric, because a session would otherwise stay running after the clock moves far backwards. */
 export function isSessionExpired(session: VentilationSession, now: Timestamp): boolean {
-  return now - session.startedAt > CONFIRMATION_TIMEOUT_MS;
+  return Math.abs(now - session.startedAt) > CONFIRMATION_TIMEOUT_MS;
 }
 
 export function applyExtension(session: VentilationSession): VentilationSession {

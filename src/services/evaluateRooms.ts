@@ -6,6 +6,7 @@ import {
   scheduleNotification,
 } from './notifications';
 import { discardExpiredSessions } from './sessions';
+import { cancelTimerAlert } from './timerAlerts';
 import { upsertRecommendations } from '../database/recommendationRepository';
 import { updateSettings } from '../database/settingsRepository';
 import type { AssessedRoom } from '../domain/assessment';
@@ -30,21 +31,23 @@ export async function evaluateRooms(
   dependencies: Dependencies,
   { shouldNotify, onCommitted }: EvaluationOptions,
 ): Promise<Evaluation> {
+  const { database, clock } = dependencies;
   const canNotify = shouldNotify && (await getNotificationPermission(dependencies)) === 'granted';
-  const evaluation = await dependencies.database.runTransaction(async (connection) => {
-    const now = dependencies.clock.getNow();
-    await discardExpiredSessions(connection, now);
+  const { evaluation, expiredRoomIds } = await database.runTransaction(async (connection) => {
+    const now = clock.getNow();
+    const roomIds = await discardExpiredSessions(connection, now);
     const result = evaluateHome(await readHomeState(connection, now), canNotify, now);
     await upsertRecommendations(
       connection,
       result.rooms.map((room) => room.recommendation),
     );
     if (result.notifiedRooms.length > 0) await updateSettings(connection, result.settings);
-    return result;
+    return { evaluation: result, expiredRoomIds: roomIds };
   });
   onCommitted?.(evaluation);
 
   await Promise.all([
+    ...expiredRoomIds.map((roomId) => cancelTimerAlert(dependencies, roomId)),
     ...evaluation.dismissedRooms.map(({ room }) =>
       cancelNotification(dependencies, getNotificationId('recommendation', room.id)),
     ),

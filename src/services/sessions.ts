@@ -50,13 +50,17 @@ export async function discardSession(dependencies: Dependencies, roomId: string)
   await cancelTimerAlert(dependencies, roomId);
 }
 
+/** Resolves with the `roomId` of each discarded session. */
 export async function discardExpiredSessions(
   connection: Connection,
   now: Timestamp,
-): Promise<void> {
-  for (const session of await listRunningSessions(connection)) {
-    if (isSessionExpired(session, now)) await upsertSession(connection, applyDiscard(session, now));
+): Promise<string[]> {
+  const runningSessions = await listRunningSessions(connection);
+  const expiredSessions = runningSessions.filter((session) => isSessionExpired(session, now));
+  for (const session of expiredSessions) {
+    await upsertSession(connection, applyDiscard(session, now));
   }
+  return expiredSessions.map(({ roomId }) => roomId);
 }
 
 function updateRunningSession(
