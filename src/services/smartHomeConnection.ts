@@ -61,11 +61,16 @@ export async function connectSmartHome(
   }
 }
 
+/** Deletes the stored credentials. Rejects when that fails or times out. */
+export function revokeSmartHomeAccess({ smartHome }: Dependencies): Promise<void> {
+  return applyTimeout(smartHome.revokeAccess(), REVOKE_ACCESS_TIMEOUT_MS);
+}
+
 /** Keeps the rooms and their history. */
-export async function disconnectSmartHome({ database, smartHome }: Dependencies): Promise<void> {
+export async function disconnectSmartHome(dependencies: Dependencies): Promise<void> {
   // Revoking comes first: if it fails, the state stays connected and the user can try again.
-  await applyTimeout(smartHome.revokeAccess(), REVOKE_ACCESS_TIMEOUT_MS);
-  await database.runTransaction(async (connection) => {
+  await revokeSmartHomeAccess(dependencies);
+  await dependencies.database.runTransaction(async (connection) => {
     await unlinkRoomSensors(connection);
     await deleteImportWatermarks(connection);
     await deleteSensorLinks(connection);
@@ -128,10 +133,11 @@ async function runFirstSync(dependencies: Dependencies, connectionId: string): P
 }
 
 /** Deletes the token of a failed attempt. It never rejects, which would hide the first failure. */
-async function rollBackConnection({ database, smartHome, logger }: Dependencies): Promise<void> {
+async function rollBackConnection(dependencies: Dependencies): Promise<void> {
+  const { database, logger } = dependencies;
   try {
     if ((await database.runQuery(findSmartHomeConfig))?.isConnected) return;
-    await applyTimeout(smartHome.revokeAccess(), REVOKE_ACCESS_TIMEOUT_MS);
+    await revokeSmartHomeAccess(dependencies);
     await database.runTransaction(async (connection) => {
       if (!(await findSmartHomeConfig(connection))?.isConnected)
         await deleteSmartHomeConfig(connection);

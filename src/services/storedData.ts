@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies';
 import { cancelAllNotifications } from './notifications';
+import { revokeSmartHomeAccess } from './smartHomeConnection';
 import { NewerSchemaError } from '../database/migrateSchema';
 import { deleteSnapshotsBefore } from '../database/outdoorSnapshotRepository';
 import { deleteReadingsBefore } from '../database/readingRepository';
@@ -30,7 +31,7 @@ export function classifyOpenFailure(error: unknown): OpenFailure {
 
 export async function deleteAllData(dependencies: Dependencies): Promise<void> {
   // Access is revoked first, so that no sensor value arrives after the tables are emptied.
-  await dependencies.smartHome.revokeAccess();
+  await revokeSmartHomeAccess(dependencies);
   await dependencies.database.eraseData();
   await cancelAllNotifications(dependencies);
   await dependencies.flagStore.clearFlags();
