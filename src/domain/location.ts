@@ -34,6 +34,10 @@ export function getHomeLocation(settings: Settings): HomeLocation | null {
   return null;
 }
 
+export function isSamePosition(a: Coordinates | null, b: Coordinates | null): boolean {
+  return a?.lat === b?.lat && a?.lon === b?.lon;
+}
+
 export function isDaylight({ lat, lon }: Coordinates, now: Timestamp): boolean {
   return getPosition(new Date(now), lat, lon).altitude > SUNRISE_ALTITUDE_DEG;
 }

@@ -2,7 +2,13 @@ import type { Dependencies } from './dependencies';
 import { changeSettings } from './settings';
 import { getSettings, updateSettings } from '../database/settingsRepository';
 import { findNearestCity } from '../domain/citySearch';
-import type { Coordinates, HomeLocation, LocationResult } from '../domain/location';
+import {
+  getHomeLocation,
+  isSamePosition,
+  type Coordinates,
+  type HomeLocation,
+  type LocationResult,
+} from '../domain/location';
 import { roundToDigits } from '../domain/numbers';
 import type { Settings } from '../domain/settings';
 import { SECOND_MS } from '../domain/time';
@@ -15,7 +21,8 @@ const STORED_COORDINATE_DIGITS = 1;
 
 /** Asks for the permission and stores the position. On failure the settings stay unchanged. */
 export async function enableDeviceLocation(dependencies: Dependencies): Promise<LocationResult> {
-  const { locationSource, logger } = dependencies;
+  const { database, locationSource, logger } = dependencies;
+  const initialLocation = getHomeLocation(await database.runQuery(getSettings));
   let position: Coordinates;
   try {
     if ((await locationSource.requestPermission()) !== 'granted') return 'denied';
@@ -24,7 +31,11 @@ export async function enableDeviceLocation(dependencies: Dependencies): Promise<
     logger.logError('enableDeviceLocation', error);
     return 'unavailable';
   }
-  await changeSettings(dependencies, { useDeviceLocation: true, ...getPositionSettings(position) });
+  await database.runTransaction(async (connection) => {
+    // The user may have selected a city while the position was pending.
+    if (!isSamePosition(getHomeLocation(await getSettings(connection)), initialLocation)) return;
+    await updateSettings(connection, { useDeviceLocation: true, ...getPositionSettings(position) });
+  });
   return 'located';
 }
 

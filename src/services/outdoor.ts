@@ -1,7 +1,7 @@
 import type { Dependencies } from './dependencies';
 import { deleteManualSnapshotsSince, upsertSnapshots } from '../database/outdoorSnapshotRepository';
 import { getSettings } from '../database/settingsRepository';
-import { getHomeLocation } from '../domain/location';
+import { getHomeLocation, isSamePosition } from '../domain/location';
 import { SNAPSHOT_MAX_AGE_MS, type OutdoorSnapshot } from '../domain/outdoor';
 import type { Climate } from '../domain/psychrometrics';
 import { MINUTE_MS, SECOND_MS } from '../domain/time';
@@ -30,8 +30,7 @@ export async function refreshWeather({
     const snapshot: OutdoorSnapshot = { ...weather, id: createId(), source: 'weather', lat, lon };
     await database.runTransaction(async (connection) => {
       // The location may have been changed or deleted while the request was pending.
-      const currentLocation = getHomeLocation(await getSettings(connection));
-      if (currentLocation?.lat !== lat || currentLocation.lon !== lon) return;
+      if (!isSamePosition(getHomeLocation(await getSettings(connection)), location)) return;
       await upsertSnapshots(connection, [snapshot]);
     });
     return 'updated';
