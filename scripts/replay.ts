@@ -20,7 +20,9 @@ async function runReplay(): Promise<void> {
 
   // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
   const csvText = readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath), 'utf8');
-  const result = await replayMeasurements(parseMeasurements(csvText));
+  const measurements = parseMeasurements(csvText);
+  for (const warning of measurements.warnings) console.warn(warning);
+  const result = await replayMeasurements(measurements);
   console.log(values.json ? formatJsonReport(result) : formatTextReport(result));
 }
 
