@@ -51,8 +51,8 @@ function AppInstance(): ReactNode {
   return (
     <App dependencies={dependencies}>
       <DevEffects />
-      <DevMenu database={dependencies.database} />
       {IS_BROWSER && <NotificationBanner />}
+      <DevMenu database={dependencies.database} />
       {IS_BROWSER && <AlertDialog />}
     </App>
   );
@@ -69,6 +69,13 @@ function DevEffects(): null {
   useEffect(() => {
     if (hasWeather && needsLocation) void setManualLocation(RECORDED_LOCATION);
   }, [hasWeather, needsLocation, setManualLocation]);
-  useEffect(() => useDevState.subscribe(openApp), [openApp]);
+  useEffect(
+    () =>
+      useDevState.subscribe((state, previousState) => {
+        if (state.isNotificationPromptAnswered === previousState.isNotificationPromptAnswered)
+          void openApp();
+      }),
+    [openApp],
+  );
   return null;
 }
