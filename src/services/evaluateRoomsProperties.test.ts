@@ -125,7 +125,7 @@ async function runSteps(steps: Step[]) {
   return model.notificationDates.length;
 }
 
-describe('evaluateRooms over random sequences of actions', () => {
+describe('evaluateRooms over sequences of actions', () => {
   it('never notifies in quiet hours, a cooldown or a snooze, or above maxPerDay', async () => {
     let notificationCount = 0;
     await fc.assert(
@@ -136,5 +136,19 @@ describe('evaluateRooms over random sequences of actions', () => {
     );
     // Without notifications the property would hold vacuously.
     expect(notificationCount).toBeGreaterThan(100);
+  });
+
+  it('sends no second notification when a 30 min cooldown ends inside a snooze', async () => {
+    const limits = { ...createModel().limits, cooldownMin: 30 };
+    const step = { roomId: 'bedroom', rh: 65, delayMin: 0, limits } as const;
+    const notificationCount = await runSteps([
+      { ...step, action: 'reading', roomId: 'kitchen', rh: 20 },
+      { ...step, action: 'settings' },
+      { ...step, action: 'snooze' },
+      { ...step, action: 'start' },
+      { ...step, action: 'complete', delayMin: 3 },
+      { ...step, action: 'wait', delayMin: 30 },
+    ]);
+    expect(notificationCount).toBe(1);
   });
 });
