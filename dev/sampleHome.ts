@@ -7,13 +7,16 @@ import {
 } from './generatedClimate';
 import { generateReadings, generateSession, generateSnapshots } from './generatedHistory';
 import { seedDatabase, type Fixture } from './seedDatabase';
-import { insertUnlock } from '../src/database/achievementRepository';
+import { insertStreakDate, insertUnlock } from '../src/database/achievementRepository';
+import type { Connection } from '../src/database/connection';
 import type { Database } from '../src/database/database';
+import { upsertSession } from '../src/database/sessionRepository';
 import { listReachedAchievementIds } from '../src/domain/achievement';
 import type { Climate } from '../src/domain/psychrometrics';
 import { DEFAULT_ROOM_INPUT, type Room } from '../src/domain/room';
 import { calculateStreak } from '../src/domain/streak';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from '../src/domain/time';
+import { getPlannedEnd } from '../src/domain/ventilationSession';
 import { readSessionStatistics } from '../src/services/sessionStatistics';
 
 interface SampleRoom {
@@ -73,16 +76,27 @@ export async function seedSampleHome(database: Database, now: Timestamp): Promis
     settings: RECORDED_LOCATION_SETTINGS,
     snapshots: generateSnapshots({ startTime, endTime: now - MINUTE_MS }),
   });
-  for (const sampleRoom of SAMPLE_ROOMS) {
-    await seedDatabase(database, createRoomFixture(sampleRoom, startTime, now));
-  }
+  const fixtures = SAMPLE_ROOMS.map((sampleRoom) => createRoomFixture(sampleRoom, startTime, now));
+  for (const { rooms, readings } of fixtures) await seedDatabase(database, { rooms, readings });
+
+  // Credited in order, so that each achievement has the date on which it was reached.
+  const sessions = fixtures
+    .flatMap((fixture) => fixture.sessions ?? [])
+    .sort((a, b) => a.startedAt - b.startedAt);
   await database.runTransaction(async (connection) => {
-    const statistics = await readSessionStatistics(connection);
-    const ids = listReachedAchievementIds(statistics, calculateStreak(statistics.streakDates, now));
-    for (const [index, id] of ids.entries()) {
-      await insertUnlock(connection, { id, unlockedAt: startTime + 5 * index * DAY_MS });
+    for (const session of sessions) {
+      await upsertSession(connection, session);
+      await insertStreakDate(connection, session.localDate);
+      await insertReachedUnlocks(connection, getPlannedEnd(session));
     }
   });
+}
+
+async function insertReachedUnlocks(connection: Connection, unlockedAt: Timestamp): Promise<void> {
+  const statistics = await readSessionStatistics(connection);
+  const streak = calculateStreak(statistics.streakDates, unlockedAt);
+  for (const id of listReachedAchievementIds(statistics, streak))
+    await insertUnlock(connection, { id, unlockedAt });
 }
 
 function createRoomFixture(sampleRoom: SampleRoom, startTime: Timestamp, now: Timestamp): Fixture {

@@ -9,6 +9,8 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 /** A winter morning outside quiet hours, so that results do not depend on the time of the run. */
 const START_TIME = Date.parse('2027-01-16T08:04:00+01:00');
 
+const REFRESH_DELAY_MS = 1000;
+
 export function createAppDriver(page: Page, language: Language) {
   const { t } = I18N_BY_LANGUAGE[language];
   const clockOffsetMs = START_TIME - Date.now();
@@ -30,7 +32,9 @@ export function createAppDriver(page: Page, language: Language) {
     for (const name of names) await pressControl(name);
     await pressControl('Close dev menu');
     // A change of the clock or the weather can deliver notifications, which cover the header.
-    await page.getByRole('status', { name: 'Notification' }).waitFor({ state: 'hidden' });
+    await page.waitForTimeout(REFRESH_DELAY_MS);
+    const dismissButton = page.getByRole('button', { name: 'Dismiss notification' });
+    while (await dismissButton.isVisible()) await dismissButton.click();
   }
 
   return {

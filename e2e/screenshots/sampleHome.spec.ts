@@ -87,6 +87,7 @@ test('timer and achievements', async ({ app, captureScreen, captureFullScreen })
   await pressControl(t('timer.discard'));
 
   await pressControl(t('roomDetail.start'));
+  await app.waitForText(t('timer.willAlert'));
   await app.pressDevButtons('+5 min');
   await captureScreen('timer');
   await pressControl(t('timer.minimize'));
@@ -97,6 +98,7 @@ test('timer and achievements', async ({ app, captureScreen, captureFullScreen })
   await app.pressDevButtons('+1 day');
   await pressControl(/^Bedroom/);
   await pressControl(t('roomDetail.start'));
+  await app.waitForText(t('timer.willAlert'));
   await app.pressDevButtons('+5 min', '+5 min');
   await captureScreen('timer-ended');
   await pressControl(t('timer.complete'));

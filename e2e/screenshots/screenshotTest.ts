@@ -20,7 +20,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     runTest(createAppDriver(page, locale === 'de-DE' ? 'de' : 'en')),
   captureScreen: ({ page }, runTest, { project }) =>
     runTest(async (name) => {
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await waitUntilIdle(page);
       const variant = project.name.replace('screenshots-', '');
       await page.screenshot({
         path: path.join(
@@ -32,7 +32,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     }),
   captureFullScreen: ({ page, viewport, captureScreen }, runTest) =>
     runTest(async (name) => {
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await waitUntilIdle(page);
       await page.setViewportSize({
         ...viewport,
         height: viewport.height + (await measureOverflow(page)),
@@ -41,6 +41,11 @@ export const test = baseTest.extend<ScreenshotFixtures>({
       await page.setViewportSize(viewport);
     }),
 });
+
+async function waitUntilIdle(page: Page) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.locator('[aria-busy="true"]').first().waitFor({ state: 'hidden' });
+}
 
 function measureOverflow(page: Page) {
   return page.evaluate(() => {

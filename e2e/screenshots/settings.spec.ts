@@ -44,7 +44,7 @@ test('settings and smart home', async ({ app, captureScreen, captureFullScreen }
 test('hub connection', async ({ app, page, captureScreen }) => {
   const { t, pressControl } = app;
   await page.routeWebSocket(/api\/websocket/, (socket) =>
-    socket.onMessage(() => socket.send(JSON.stringify({ type: 'auth_invalid' }))),
+    socket.send(JSON.stringify({ type: 'auth_invalid' })),
   );
   await app.launchApp({ weatherMode: 'none', smartHome: 'homeAssistant' });
   await app.skipOnboarding();

@@ -16,7 +16,7 @@ interface EmptyStateProps {
 export function EmptyState({ graphic, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <Stack style={styles.container}>
-      <View style={styles.graphic}>{graphic}</View>
+      {graphic && <View style={styles.graphic}>{graphic}</View>}
       <CenteredMessage title={title} message={message} />
       {children}
     </Stack>
@@ -24,6 +24,6 @@ export function EmptyState({ graphic, title, message, children }: EmptyStateProp
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.xl },
-  graphic: { alignItems: 'center' },
+  container: { paddingVertical: SPACING.sm },
+  graphic: { alignItems: 'center', marginTop: SPACING.lg },
 });

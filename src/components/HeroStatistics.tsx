@@ -23,7 +23,7 @@ export function HeroStatistics({ statistics }: HeroStatisticsProps): ReactNode {
             key={label}
             accessible
             aria-label={`${label}: ${value}`}
-            style={[styles.statistic, isNarrow && styles.halfWidth]}
+            style={[styles.statistic, isNarrow && statistics.length > 2 && styles.halfWidth]}
           >
             <Text variant="titleSmall" color="onHero">
               {value}
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
   },
   statistic: { flexGrow: 1, maxWidth: '100%' },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { flexBasis: '45%' },
 });

@@ -28,6 +28,7 @@ export function QueryResult<Data>({
     <View
       accessible
       role="progressbar"
+      aria-busy
       aria-label={t('common.loading')}
       style={{
         height: placeholderHeight,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BAR_MAX_FONT_SCALE } from './HeaderBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 interface SegmentedControlProps<Option extends string | number> {
@@ -57,11 +57,10 @@ export function SegmentedControl<Option extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.tile },
-  segment: { flexGrow: 1, minWidth: 50, height: MIN_TOUCH_SIZE, padding: 3 },
+  segment: { flex: 1, height: MIN_TOUCH_SIZE, padding: 3 },
   fill: {
     flex: 1,
     borderRadius: RADIUS.tile - 3,
-    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -15,6 +15,7 @@ import { SECOND_MS } from '../domain/time';
 import type { Toast } from '../store/appState';
 import { useActions, useAppState } from '../store/StoreProvider';
 import { RADIUS, SPACING } from '../theme/metrics';
+import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
@@ -39,6 +40,7 @@ const TOAST_GRAPHICS: Record<Toast['kind'], ReactNode> = {
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const { hideToast } = useActions();
   const toast = useAppState((state) => state.toast);
@@ -61,12 +63,14 @@ export function ToastHost(): ReactNode {
       key={toast.title}
       style={[styles.toast, position, { backgroundColor: colors.toast }]}
     >
-      {TOAST_GRAPHICS[toast.kind]}
+      {!hasLargeText && TOAST_GRAPHICS[toast.kind]}
       <Stack accessible role="alert" isFlexible gap="none">
-        <Text variant="titleSmall" color="onHero">
+        <Text variant={isNarrow ? 'bodyBold' : 'titleSmall'} color="onHero">
           {toast.title}
         </Text>
-        <Text color="onHero">{toast.message}</Text>
+        <Text variant={isNarrow ? 'caption' : 'body'} color="onHero">
+          {toast.message}
+        </Text>
       </Stack>
       <TextButton
         label={toast.action?.label ?? t('common.ok')}

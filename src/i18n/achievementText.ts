@@ -51,8 +51,9 @@ function getStatusText(
   { formatDate, formatNumber }: Formatter,
 ): string {
   if (unlockedAt !== null) return t('achievements.unlockedOn', { date: formatDate(unlockedAt) });
-  const unit = kind === 'streak' || kind === 'totalMinutes' ? kind : 'sessions';
-  return t(`achievements.progress.${unit}`, {
+  if (kind !== 'streak' && kind !== 'totalMinutes')
+    return t('achievements.progress.sessions', { progress, count: threshold });
+  return t(`achievements.progress.${kind}`, {
     progress: formatNumber(progress),
     threshold: formatNumber(threshold),
   });

@@ -377,7 +377,7 @@ export const de: Translation = {
     dayNotAired: '{{day}}: nicht gelüftet',
     badges: 'Abzeichen',
     unlockedCount: '{{unlocked}} von {{total}}',
-    unlockedOn: 'Erreicht am {{date}}',
+    unlockedOn: 'Seit {{date}}',
     locked: 'Noch offen',
     unlocked: 'Erreicht',
     almost: 'Fast',
@@ -385,7 +385,8 @@ export const de: Translation = {
     progress: {
       streak: '{{progress}}/{{threshold}} Tage',
       totalMinutes: '{{progress}}/{{threshold}} min',
-      sessions: '{{progress}}/{{threshold}} Mal',
+      sessions_one: '{{progress}}/{{count}} Mal',
+      sessions_other: '{{progress}}/{{count}} Mal',
     },
     hint: {
       sessionCount_one: 'Lüfte zum ersten Mal',
@@ -493,7 +494,7 @@ export const de: Translation = {
     found: 'Räume und Sensoren',
     sensorCount_one: '{{count}} Sensor',
     sensorCount_other: '{{count}} Sensoren',
-    syncedAge: 'abgeglichen {{age}}',
+    syncedAge: '{{age}} abgeglichen',
     resync: 'Neu abgleichen',
     resyncHint: 'Nach neuen Räumen und Sensoren suchen',
     synced: 'Smart Home abgeglichen',

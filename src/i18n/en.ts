@@ -379,7 +379,8 @@ export const en = {
     progress: {
       streak: '{{progress}}/{{threshold}} days',
       totalMinutes: '{{progress}}/{{threshold}} min',
-      sessions: '{{progress}}/{{threshold}} airings',
+      sessions_one: '{{progress}}/{{count}} airing',
+      sessions_other: '{{progress}}/{{count}} airings',
     },
     hint: {
       sessionCount_one: 'Complete your first airing',
@@ -449,7 +450,7 @@ export const en = {
     smartHome: {
       title: 'Bring your sensors',
       message:
-        'Unprompted tips need sensors. Without them, just type in what your hygrometer shows.',
+        'Unprompted tips need sensors, and we find yours room by room. No sensors? Type in what your hygrometer shows.',
       withoutSensors: 'Continue without sensors',
     },
   },

@@ -5,14 +5,21 @@ interface Layout {
   isNarrow: boolean;
   /** Very large text: grids lose columns, and decorations give way. */
   hasLargeText: boolean;
+  /** A small phone, or enlarged text: illustrations give way to the main action. */
+  isShort: boolean;
 }
 
 const NARROW_WIDTH = 350;
 const LARGE_TEXT_WIDTH = 300;
+const SHORT_HEIGHT = 760;
 
-/** Classifies the window's width relative to the user's text size. */
+/** Classifies the window's size relative to the user's text size. */
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
-  return { isNarrow: scaledWidth < NARROW_WIDTH, hasLargeText: scaledWidth < LARGE_TEXT_WIDTH };
+  return {
+    isNarrow: scaledWidth < NARROW_WIDTH,
+    hasLargeText: scaledWidth < LARGE_TEXT_WIDTH,
+    isShort: height / fontScale < SHORT_HEIGHT,
+  };
 }

@@ -35,7 +35,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
     <FormTextField
       isInSheet
       keyboardType="decimal-pad"
-      variant={isNarrow ? 'titleSmall' : 'titleMedium'}
+      variant={isNarrow ? 'titleMedium' : 'titleLarge'}
       leading={signButton}
       {...props}
     />

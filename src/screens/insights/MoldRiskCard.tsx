@@ -45,12 +45,14 @@ export function MoldRiskCard({ risk, onPress }: MoldRiskCardProps): ReactNode {
       <Stack isRow>
         <IconTile isLarge icon={icon} tone={tone} />
         <Stack isFlexible gap="none">
-          <Text variant="titleSmall">{t(`mold.level.${risk.level}`)}</Text>
+          <Stack isRow gap="xs">
+            <Text variant="titleSmall">{t(`mold.level.${risk.level}`)}</Text>
+            <Icon name="information-outline" size={18} color="textSecondary" />
+          </Stack>
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
         </Stack>
-        <Icon name="information-outline" color="textSecondary" />
       </Stack>
       {risk.level !== 'unknown' && (
         <>

@@ -35,8 +35,20 @@ export function CoordinatesSheet({ onSubmit, onClose }: CoordinatesSheetProps): 
       onClose={onClose}
     >
       <Grid columnCount={2} gap="md">
-        <FormNumberField control={control} name="lat" label={t('location.latitude')} isSigned />
-        <FormNumberField control={control} name="lon" label={t('location.longitude')} isSigned />
+        <FormNumberField
+          control={control}
+          name="lat"
+          label={t('location.latitude')}
+          variant="titleSmall"
+          isSigned
+        />
+        <FormNumberField
+          control={control}
+          name="lon"
+          label={t('location.longitude')}
+          variant="titleSmall"
+          isSigned
+        />
       </Grid>
       <Text color="textSecondary">{t('location.coordinatesHint')}</Text>
       <Button

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CenteredMessage } from '../../components/CenteredMessage';
 import type { IllustrationProps } from '../../components/illustrations/IllustrationFrame';
@@ -35,7 +36,7 @@ interface OnboardingPageProps extends StepProps {
 }
 
 /** The heights that the illustration must leave for the rest of the page. */
-const PAGE_CHROME_HEIGHT = 500;
+const PAGE_CHROME_HEIGHT = 440;
 const RESULT_HEIGHT = 130;
 const ILLUSTRATION_SIZE_RANGE = { min: 96, max: 300 };
 
@@ -51,8 +52,9 @@ export function OnboardingPage({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
-  const freeHeight =
-    useWindowDimensions().height - PAGE_CHROME_HEIGHT - (result ? RESULT_HEIGHT : 0);
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const freeHeight = safeHeight - PAGE_CHROME_HEIGHT - (result ? RESULT_HEIGHT : 0);
   useAnnouncement(texts.title);
 
   return (

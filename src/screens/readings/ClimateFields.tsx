@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ClimateForm } from './useClimateForm';
 import { FormNumberField } from '../../components/form/FormNumberField';
-import { Grid } from '../../components/Grid';
+import { Stack } from '../../components/Stack';
 import { useFormatter } from '../../store/LocalizationProvider';
+import { useLayout } from '../../theme/useLayout';
 
 interface ClimateFieldsProps {
   control: ClimateForm['control'];
@@ -13,16 +15,28 @@ interface ClimateFieldsProps {
 export function ClimateFields({ control }: ClimateFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { temperatureSymbol } = useFormatter();
+  const isRow = !useLayout().hasLargeText;
   return (
-    <Grid columnCount={2} gap="md">
-      <FormNumberField
-        control={control}
-        name="temperature"
-        label={t('common.temperature')}
-        unit={temperatureSymbol}
-        isSigned
-      />
-      <FormNumberField control={control} name="rh" label={t('common.humidity')} unit="%" />
-    </Grid>
+    <Stack style={isRow && styles.row}>
+      <View style={isRow && styles.temperature}>
+        <FormNumberField
+          control={control}
+          name="temperature"
+          label={t('common.temperature')}
+          unit={temperatureSymbol}
+          isSigned
+        />
+      </View>
+      <View style={isRow && styles.humidity}>
+        <FormNumberField control={control} name="rh" label={t('common.humidity')} unit="%" />
+      </View>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  // Wider, because it also holds the sign button.
+  temperature: { flex: 3 },
+  humidity: { flex: 2 },
+});

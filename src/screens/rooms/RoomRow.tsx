@@ -22,6 +22,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
 import { SPACING } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { SessionChip } from '../timer/SessionChip';
 
 interface RoomRowProps {
@@ -32,6 +33,7 @@ interface RoomRowProps {
 export function RoomRow({ assessedRoom, moldRiskLevel }: RoomRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isNarrow } = useLayout();
   const navigation = useStackNavigation();
   const now = useAppState((state) => state.now);
   const { room, latestReading: reading, runningSession, status } = assessedRoom;
@@ -47,7 +49,7 @@ export function RoomRow({ assessedRoom, moldRiskLevel }: RoomRowProps): ReactNod
       <Stack isRow>
         <IconTile isLarge icon={ROOM_TYPE_ICONS[room.type]} />
         <Stack isRow isFlexible gap="sm" style={styles.wrapping}>
-          <Stack gap="none" style={styles.titles}>
+          <Stack gap="none" style={[styles.titles, isNarrow && styles.fullWidth]}>
             <Text variant="titleSmall">{room.name}</Text>
             <Text variant="caption" color="textSecondary">
               {getReadingCaption(reading, now, t, formatter)}
@@ -100,5 +102,6 @@ export function RoomRow({ assessedRoom, moldRiskLevel }: RoomRowProps): ReactNod
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   wrapping: { flexWrap: 'wrap' },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  titles: { flexGrow: 1, flexBasis: 80 },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -18,6 +18,7 @@ import { useActions, useAppState } from '../../store/StoreProvider';
 import { useQuery } from '../../store/useQuery';
 import { useTask } from '../../store/useTask';
 import { SPACING } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
 import { OutdoorReadingSheet } from '../readings/OutdoorReadingSheet';
 import { SyncFailureBanner } from '../smartHome/SyncFailureBanner';
@@ -94,11 +95,12 @@ function HomeOverview(): ReactNode {
 }
 
 function NoRoomsState(): ReactNode {
+  const { isShort } = useLayout();
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <EmptyState
-      graphic={<WindowIllustration size={168} />}
+      graphic={!isShort && <WindowIllustration size={168} />}
       title={t('rooms.emptyTitle')}
       message={t('rooms.emptyMessage')}
     >

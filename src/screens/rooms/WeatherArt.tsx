@@ -40,6 +40,14 @@ const RAIN_SCENE = (
   </>
 );
 
+/** Without a location, the app cannot tell day from night. */
+const NEUTRAL_SCENE = (
+  <>
+    <Cloud transform="translate(52 44) scale(1.5)" />
+    <Path d="M50 84h40M68 94h34" stroke="#5EEAD4" strokeWidth="5" strokeLinecap="round" />
+  </>
+);
+
 export function WeatherArt({ outdoor }: WeatherArtProps): ReactNode {
   const { colors } = useTheme();
   const { isNarrow, hasLargeText } = useLayout();
@@ -57,7 +65,8 @@ export function WeatherArt({ outdoor }: WeatherArtProps): ReactNode {
 
 function selectScene({ precipMm, isDay }: OutdoorSnapshot): ReactNode {
   if (precipMm !== null && precipMm > 0) return RAIN_SCENE;
-  return isDay === false ? NIGHT_SCENE : DAY_SCENE;
+  if (isDay === null) return NEUTRAL_SCENE;
+  return isDay ? DAY_SCENE : NIGHT_SCENE;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from './useSettings';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -34,13 +35,15 @@ export function HomeSection(): ReactNode {
           icon="thermometer"
           title={t('settings.unit')}
           trailing={
-            <SegmentedControl
-              label={t('settings.unit')}
-              options={TEMPERATURE_UNITS}
-              selectedOption={settings.unit}
-              getOptionLabel={(unit) => `°${unit}`}
-              onChange={(unit) => saveSettings({ unit })}
-            />
+            <View style={styles.unitControl}>
+              <SegmentedControl
+                label={t('settings.unit')}
+                options={TEMPERATURE_UNITS}
+                selectedOption={settings.unit}
+                getOptionLabel={(unit) => `°${unit}`}
+                onChange={(unit) => saveSettings({ unit })}
+              />
+            </View>
           }
         />
         <ButtonRow
@@ -54,3 +57,7 @@ export function HomeSection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  unitControl: { width: 104 },
+});

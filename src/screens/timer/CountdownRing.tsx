@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useCountdown } from './useCountdown';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { clampToRange } from '../../domain/numbers';
 import type { VentilationSession } from '../../domain/ventilationSession';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { SPACING } from '../../theme/metrics';
+import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
 
 interface CountdownRingProps {
@@ -18,7 +18,7 @@ interface CountdownRingProps {
 }
 
 const FULL_SIZE = 272;
-const MIN_SIZE = 216;
+const SMALL_SIZE = 208;
 const CENTER = FULL_SIZE / 2;
 const RING_WIDTH = 16;
 const RING = {
@@ -33,7 +33,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 export function CountdownRing({ session, isEnded }: CountdownRingProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const size = clampToRange(useWindowDimensions().height / 3, { min: MIN_SIZE, max: FULL_SIZE });
+  const size = useLayout().isShort ? SMALL_SIZE : FULL_SIZE;
   const { remainingText, creditedText, remainingFraction } = useCountdown(session);
   const timeText = isEnded ? creditedText : remainingText;
   const caption = isEnded

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { HintCard } from './HintCard';
 import { ShortSessionBanner } from './ShortSessionBanner';
-import { TimerAlertBanner } from './TimerAlertBanner';
 import { CenteredMessage } from '../../components/CenteredMessage';
 import type { Room } from '../../domain/room';
 import {
@@ -29,7 +28,6 @@ export function RunningNotes({ room, session }: RunningNotesProps): ReactNode {
         title={t('timer.closeAt', { time: formatTime(getPlannedEnd(session)) })}
         message={t(isAlertScheduled ? 'timer.willAlert' : 'timer.keepsRunning')}
       />
-      <TimerAlertBanner />
       {session.plannedMin < COMPLETION_THRESHOLD_MIN && <ShortSessionBanner />}
       {room.heatingSeason ? (
         <HintCard icon="radiator" message={t('timer.heatingTip')} />

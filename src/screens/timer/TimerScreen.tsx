@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ConfirmationPrompt } from './ConfirmationPrompt';
 import { CountdownRing } from './CountdownRing';
 import { RunningNotes } from './RunningNotes';
+import { TimerAlertBanner } from './TimerAlertBanner';
 import { TimerButtons } from './TimerButtons';
 import { useIsAwaitingConfirmation } from './useCountdown';
 import { Screen } from '../../components/Screen';
@@ -15,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useRouteEntity } from '../../navigation/useRouteEntity';
 import { selectRoom } from '../../store/selectors';
 import { useAppState } from '../../store/StoreProvider';
+import { useLayout } from '../../theme/useLayout';
 
 interface TimerProps {
   room: Room;
@@ -30,11 +32,13 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactNode {
 }
 
 function Timer({ room, session }: TimerProps): ReactNode {
+  const { isShort } = useLayout();
   const isEnded = useIsAwaitingConfirmation(session);
   return (
     <Screen>
       <StackHeader exitKind="minimize" title={room.name} />
       <ScreenContent isCentered>
+        {!isEnded && <TimerAlertBanner />}
         <CountdownRing session={session} isEnded={isEnded} />
         {isEnded ? (
           <ConfirmationPrompt session={session} />
@@ -42,7 +46,7 @@ function Timer({ room, session }: TimerProps): ReactNode {
           <RunningNotes room={room} session={session} />
         )}
       </ScreenContent>
-      <ScreenFooter isTransparent>
+      <ScreenFooter isTransparent={!isShort}>
         <TimerButtons session={session} isEnded={isEnded} />
       </ScreenFooter>
     </Screen>
