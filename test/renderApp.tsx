@@ -14,6 +14,7 @@ const FLUSH_STEP_COUNT = 3;
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   jest.spyOn(Alert, 'alert');
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
@@ -45,6 +46,11 @@ export async function launchApp(fixture?: Fixture) {
   return dependencies;
 }
 
+/** A force-quit: the next `renderApp` creates a new app instance. */
+export function quitApp() {
+  screen.unmount();
+}
+
 /** Runs the JavaScript timers. The app's clock is `dependencies.clock`, and does not move. */
 export async function advanceTimers(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -57,6 +63,16 @@ export async function flushUpdates() {
 
 export async function pressControl(name: string | RegExp, role: Role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+/** Both presses arrive before the next render. */
+export async function doublePressButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await flushUpdates();
 }
 
@@ -83,8 +99,21 @@ export async function pressAlertButton(text: string) {
 }
 
 export async function changeAppState(status: AppStateStatus) {
+  AppState.currentState = status;
   act(() => {
     for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
   });
   await flushUpdates();
+}
+
+/** Moves the app to the background, awaits `runInBackground`, and returns to the foreground. */
+export async function resumeAppAfter(runInBackground: () => unknown) {
+  await changeAppState('background');
+  await runInBackground();
+  await changeAppState('active');
+}
+
+/** The result of a native call that never settles. */
+export function createPendingPromise() {
+  return new Promise<never>(() => undefined);
 }
