@@ -10,7 +10,7 @@ import { useErrorHandler } from '../store/useErrorHandler';
 export function useExternalNavigation(): void {
   const navigation = useStackNavigation();
   const handleError = useErrorHandler();
-  const { getNow, snoozeRoom, startSession, subscribeToResponses } = useActions();
+  const { getNow, reloadRoom, snoozeRoom, startSession, subscribeToResponses } = useActions();
   const rooms = useAppState((state) => state.rooms);
 
   /** Pushes, because `navigate` would reuse another room's screen together with its state. */
@@ -28,7 +28,8 @@ export function useExternalNavigation(): void {
   });
 
   async function followResponse({ kind, roomId, action }: NotificationResponse): Promise<void> {
-    const assessedRoom = rooms.find(({ room }) => room.id === roomId);
+    // `rooms` lacks what the background task stored while the app was suspended.
+    const assessedRoom = await reloadRoom(roomId);
     if (!assessedRoom) return;
     if (action === 'start') await startSession(roomId);
     if (action === 'snooze') await snoozeRoom(roomId);

@@ -1,6 +1,8 @@
 import type { ActionContext } from './appState';
 import { loadLinkedSensors } from './refreshSources';
-import { commitChange } from './reloadState';
+import { commitChange, reloadState } from './reloadState';
+import { selectRoom } from './selectors';
+import type { AssessedRoom } from '../domain/assessment';
 import type { Climate } from '../domain/psychrometrics';
 import type { Reading } from '../domain/reading';
 import type { RoomInput } from '../domain/room';
@@ -10,6 +12,8 @@ import { addReadings, removeManualReading } from '../services/readings';
 import { addRoom, editRoom, removeRoom } from '../services/rooms';
 
 export interface RoomActions {
+  /** Evaluates the stored data, and resolves with null for a deleted room. */
+  reloadRoom(roomId: string): Promise<AssessedRoom | null>;
   addRoom(input: RoomInput): Promise<void>;
   editRoom(roomId: string, changes: Partial<RoomInput>): Promise<void>;
   removeRoom(roomId: string): Promise<void>;
@@ -20,8 +24,12 @@ export interface RoomActions {
 }
 
 export function createRoomActions(context: ActionContext): RoomActions {
-  const { dependencies } = context;
+  const { store, dependencies } = context;
   return {
+    reloadRoom: async (roomId) => {
+      await reloadState(context);
+      return selectRoom(store.getState(), roomId);
+    },
     addRoom: async (input) => {
       await commitChange(context, addRoom(dependencies, input));
       await loadLinkedSensors(context);
