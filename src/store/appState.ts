@@ -23,13 +23,18 @@ export interface Toast {
 /** A copy of what the screens need. SQLite is the source of truth. */
 export interface AppState {
   openStatus: 'opening' | 'ready' | OpenFailure;
+  isInForeground: boolean;
   locale: DeviceLocale;
   isOnboardingCompleted: boolean;
   /** The time of the last evaluation, at most a minute old while the app is in the foreground. */
   now: Timestamp;
   /** Increases with each evaluation, and makes `useQuery` load again. */
   revision: number;
+  /** `storedSettings` with `pendingSettings` applied. */
   settings: Settings;
+  storedSettings: Settings;
+  /** Changes that are shown while their write is in progress, oldest first. */
+  pendingSettings: Partial<Settings>[];
   outdoor: OutdoorSnapshot | null;
   rooms: AssessedRoom[];
   weatherStatus: 'pending' | RefreshResult;
@@ -50,14 +55,23 @@ export interface ActionContext {
   dependencies: Dependencies;
 }
 
+export function createSettingsState(
+  storedSettings: Settings,
+  pendingSettings: Partial<Settings>[],
+): Pick<AppState, 'settings' | 'storedSettings' | 'pendingSettings'> {
+  const settings: Settings = Object.assign({}, storedSettings, ...pendingSettings);
+  return { settings, storedSettings, pendingSettings };
+}
+
 export function createAppStore(dependencies: Dependencies): StoreApi<AppState> {
   return createStore<AppState>(() => ({
     openStatus: 'opening',
+    isInForeground: false,
     locale: dependencies.getDeviceLocale(),
     isOnboardingCompleted: false,
     now: dependencies.clock.getNow(),
     revision: 0,
-    settings: DEFAULT_SETTINGS,
+    ...createSettingsState(DEFAULT_SETTINGS, []),
     outdoor: null,
     rooms: [],
     weatherStatus: dependencies.weatherSource ? 'pending' : 'skipped',

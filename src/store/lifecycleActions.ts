@@ -1,6 +1,6 @@
 import type { ActionContext } from './appState';
 import { refreshNotifications } from './notificationActions';
-import { refreshSources } from './refreshSources';
+import { closeConnectionInBackground, refreshSources } from './refreshSources';
 import { logRejection, reloadState } from './reloadState';
 import type { Timestamp } from '../domain/time';
 import { classifyOpenFailure, deleteAllData, prepareStoredData } from '../services/storedData';
@@ -8,6 +8,8 @@ import { classifyOpenFailure, deleteAllData, prepareStoredData } from '../servic
 export interface LifecycleActions {
   /** Runs at launch and on each return to the foreground. A failure sets `openStatus`. */
   openApp(): Promise<void>;
+  /** Runs when the app leaves the foreground. */
+  suspendApp(): void;
   /** Updates every status for the current time. */
   updateStatuses(): Promise<void>;
   refreshSources(): Promise<void>;
@@ -20,7 +22,14 @@ export interface LifecycleActions {
 export function createLifecycleActions(context: ActionContext): LifecycleActions {
   const { store, dependencies } = context;
   return {
-    openApp: () => openApp(context),
+    openApp: () => {
+      store.setState({ isInForeground: true });
+      return openApp(context);
+    },
+    suspendApp: () => {
+      store.setState({ isInForeground: false });
+      closeConnectionInBackground(context);
+    },
     updateStatuses: () => logRejection(context, 'reloadState', reloadState(context)),
     refreshSources: () => refreshSources(context),
     completeOnboarding: async () => {
@@ -28,8 +37,14 @@ export function createLifecycleActions(context: ActionContext): LifecycleActions
       store.setState({ isOnboardingCompleted: true });
     },
     deleteAllData: async () => {
-      await deleteAllData(dependencies);
-      store.setState(store.getInitialState());
+      try {
+        await deleteAllData(dependencies);
+      } catch (error) {
+        // The step that failed may have followed the erase of the database.
+        await logRejection(context, 'reloadState', reloadState(context));
+        throw error;
+      }
+      store.setState(({ isInForeground }) => ({ ...store.getInitialState(), isInForeground }));
       await openApp(context);
     },
     getNow: () => dependencies.clock.getNow(),
@@ -55,6 +70,7 @@ async function openApp(context: ActionContext): Promise<void> {
       store.setState({ openStatus: classifyOpenFailure(error) });
     return;
   }
+  if (!store.getState().isInForeground) return;
   void logRejection(context, 'refreshNotifications', refreshNotifications(context));
   void logRejection(context, 'refreshSources', refreshSources(context));
 }

@@ -41,7 +41,14 @@ export function createNotificationActions(context: ActionContext): NotificationA
     },
     snoozeRoom: (roomId) => commitChange(context, snoozeRoom(dependencies, roomId)),
     cancelSnooze: (roomId) => commitChange(context, cancelSnooze(dependencies, roomId)),
-    subscribeToResponses: (listener) => notifier.subscribeToResponses(listener),
+    subscribeToResponses: (listener) => {
+      try {
+        return notifier.subscribeToResponses(listener);
+      } catch (error) {
+        dependencies.logger.logError('Notifier.subscribeToResponses', error);
+        return () => undefined;
+      }
+    },
   };
 }
 

@@ -39,7 +39,19 @@ export async function loadLinkedSensors(context: ActionContext): Promise<void> {
 /** Not awaited, so that the import never delays the current status. */
 export function startHistoryImport(context: ActionContext): void {
   const write = commitChange(context, importSensorHistory(context.dependencies));
-  void logRejection(context, 'importSensorHistory', write);
+  // Each request of the import reconnects, even after the app has left the foreground.
+  void logRejection(context, 'importSensorHistory', write).then(() =>
+    closeConnectionInBackground(context),
+  );
+}
+
+export function closeConnectionInBackground({ store, dependencies }: ActionContext): void {
+  if (store.getState().isInForeground) return;
+  try {
+    dependencies.smartHome.closeConnection();
+  } catch (error) {
+    dependencies.logger.logError('SmartHome.closeConnection', error);
+  }
 }
 
 async function refreshLocation(context: ActionContext): Promise<void> {

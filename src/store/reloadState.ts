@@ -1,4 +1,4 @@
-import type { ActionContext } from './appState';
+import { createSettingsState, type ActionContext } from './appState';
 import { evaluateRooms } from '../services/evaluateRooms';
 import { loadSmartHomeState } from '../services/smartHomeConnection';
 
@@ -11,7 +11,13 @@ export async function reloadState(
   await evaluateRooms(dependencies, {
     shouldNotify,
     onCommitted: ({ now, settings, outdoor, rooms }) =>
-      store.setState(({ revision }) => ({ now, settings, outdoor, rooms, revision: revision + 1 })),
+      store.setState(({ revision, pendingSettings }) => ({
+        ...createSettingsState(settings, pendingSettings),
+        now,
+        outdoor,
+        rooms,
+        revision: revision + 1,
+      })),
   });
 }
 

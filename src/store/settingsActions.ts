@@ -1,4 +1,4 @@
-import type { ActionContext } from './appState';
+import { createSettingsState, type ActionContext } from './appState';
 import { refreshOutdoor } from './refreshSources';
 import { commitChange, logRejection } from './reloadState';
 import type { HomeLocation, LocationResult } from '../domain/location';
@@ -22,18 +22,27 @@ export function createSettingsActions(context: ActionContext): SettingsActions {
     return result;
   }
 
+  /** Publishes before the write, because a native switch resets unless its value follows at once. */
+  async function writeSettings(changes: Partial<Settings>): Promise<void> {
+    store.setState(({ storedSettings, pendingSettings }) =>
+      createSettingsState(storedSettings, [...pendingSettings, changes]),
+    );
+    let storedChanges: Partial<Settings> = {};
+    try {
+      await changeSettings(dependencies, changes);
+      storedChanges = changes;
+    } finally {
+      store.setState(({ storedSettings, pendingSettings }) =>
+        createSettingsState(
+          { ...storedSettings, ...storedChanges },
+          pendingSettings.filter((pendingChanges) => pendingChanges !== changes),
+        ),
+      );
+    }
+  }
+
   return {
-    changeSettings: async (changes) => {
-      // Published before the write, because a native switch resets unless its value follows at once.
-      const { settings } = store.getState();
-      store.setState({ settings: { ...settings, ...changes } });
-      try {
-        await commitChange(context, changeSettings(dependencies, changes));
-      } catch (error) {
-        store.setState({ settings });
-        throw error;
-      }
-    },
+    changeSettings: (changes) => commitChange(context, writeSettings(changes)),
     enableDeviceLocation: () => commitLocationChange(enableDeviceLocation(dependencies)),
     setManualLocation: (location) =>
       commitLocationChange(setManualLocation(dependencies, location)),

@@ -17,7 +17,6 @@ export interface SmartHomeActions {
   linkOutdoorSensors(sensors: SensorPair): Promise<void>;
   /** Evaluates after each new sensor reading. Returns unsubscribe. */
   watchSensors(accessoryIds: string[]): () => void;
-  closeSmartHomeConnection(): void;
 }
 
 export function createSmartHomeActions(context: ActionContext): SmartHomeActions {
@@ -45,6 +44,5 @@ export function createSmartHomeActions(context: ActionContext): SmartHomeActions
         store.setState({ syncFailure: null });
         void logRejection(context, 'reloadState', reloadState(context, { shouldNotify: true }));
       }),
-    closeSmartHomeConnection: () => dependencies.smartHome.closeConnection(),
   };
 }

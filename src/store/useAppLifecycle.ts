@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -8,15 +8,15 @@ import { MINUTE_MS } from '../domain/time';
 
 /** Keeps the store current while the app is in the foreground. */
 export function useAppLifecycle(): void {
-  const { openApp, closeSmartHomeConnection } = useActions();
+  const { openApp, suspendApp } = useActions();
   const isInForeground = useIsInForeground();
   const isReady = useAppState((state) => state.openStatus === 'ready');
 
   useEffect(() => {
     if (!isInForeground) return;
     void openApp();
-    return closeSmartHomeConnection;
-  }, [isInForeground, openApp, closeSmartHomeConnection]);
+    return suspendApp;
+  }, [isInForeground, openApp, suspendApp]);
 
   useMinuteUpdates(isInForeground && isReady);
   useSensorUpdates(isInForeground && isReady);
@@ -24,14 +24,12 @@ export function useAppLifecycle(): void {
 
 /** iOS also reports `inactive`, for example under a permission prompt, which is not an exit. */
 function useIsInForeground(): boolean {
-  const [isInForeground, setIsInForeground] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      setIsInForeground(status !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isInForeground;
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+}
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
 }
 
 /** Updates at each full minute, so that ages, statuses and the streak follow the clock. */
