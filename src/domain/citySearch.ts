@@ -1,21 +1,17 @@
 import { getCityKey } from './cityKey';
+import { encodeDegrees, parseCityRow, type City } from './cityRow';
 import type { Coordinates } from './location';
 import cityData from '../../assets/cities.json';
 
-export interface City extends Coordinates {
-  cityName: string;
-  /** Present only where a country has several cities of this name. */
-  regionName: string | null;
-  countryCode: string;
-}
+export type { City };
 
 const MAX_RESULT_COUNT = 12;
 
 /** About 55 km. A city that is farther away does not describe a position. */
 const MAX_CITY_DISTANCE_DEG = 0.5;
 
-/** `key|name|region|countryCode|lat|lon`, largest city first. See scripts/generateCities.ts. */
-const CITY_ROWS: string[] = cityData.rows;
+/** Largest city first, with a line break before each row. See scripts/generateCities.ts. */
+const CITY_ROWS_TEXT: string = cityData.rows;
 const COUNTRY_NAMES: Record<string, Record<string, string>> = cityData.countryNames;
 
 /** Lists the cities whose name, or a later word of it, starts with `query`. */
@@ -23,7 +19,7 @@ export function searchCities(query: string): City[] {
   const words = getCityKey(query).split(' ').filter(Boolean);
   // Trailing words are dropped until there is a match, so "Leipzig, Germany" finds Leipzig.
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    const rows = listMatchingRows(words.slice(0, wordCount).join(' '));
+    const rows = listRowsByKey(words.slice(0, wordCount).join(' '));
     if (rows.length > 0) return rows.slice(0, MAX_RESULT_COUNT).map(parseCityRow);
   }
   return [];
@@ -33,7 +29,7 @@ export function findNearestCity({ lat, lon }: Coordinates): City | null {
   const lonScale = Math.cos((lat * Math.PI) / 180);
   let nearestCity: City | null = null;
   let minDistanceDeg = MAX_CITY_DISTANCE_DEG;
-  for (const row of CITY_ROWS) {
+  for (const row of listRowsNearLatitude(lat)) {
     const city = parseCityRow(row);
     const distanceDeg = Math.hypot(city.lat - lat, (city.lon - lon) * lonScale);
     if (distanceDeg < minDistanceDeg) {
@@ -48,21 +44,23 @@ export function getCountryName(countryCode: string, language: string): string {
   return COUNTRY_NAMES[language]?.[countryCode] ?? countryCode;
 }
 
-function listMatchingRows(key: string): string[] {
-  const prefixMatches = CITY_ROWS.filter((row) => row.startsWith(key));
+/** `key` has only letters and spaces, so it needs no escaping. */
+function listRowsByKey(key: string): string[] {
+  const prefixMatches = listRowsByPrefix(key);
   const exactMatches = prefixMatches.filter((row) => row[key.length] === '|');
-  const laterWord = ` ${key}`;
-  const wordMatches = CITY_ROWS.filter((row) => row.includes(laterWord));
+  const wordMatches = listRowsByPrefix(`[a-z ]+ ${key}`);
   return [...new Set([...exactMatches, ...prefixMatches, ...wordMatches])];
 }
 
-function parseCityRow(row: string): City {
-  const [, cityName = '', regionName, countryCode = '', lat, lon] = row.split('|');
-  return {
-    cityName,
-    regionName: regionName || null,
-    countryCode,
-    lat: Number(lat),
-    lon: Number(lon),
-  };
+/** The first two digits of a latitude are a band of 0.36°. Rows in other bands are never parsed. */
+function listRowsNearLatitude(lat: number): string[] {
+  const bands = [-1, -0.5, 0, 0.5, 1].map((fraction) =>
+    encodeDegrees(lat + fraction * MAX_CITY_DISTANCE_DEG).slice(0, 2),
+  );
+  return listRowsByPrefix(`[a-z ]+[|]..(${bands.join('|')})`);
+}
+
+function listRowsByPrefix(prefixPattern: string): string[] {
+  const matches = CITY_ROWS_TEXT.match(new RegExp(`\n${prefixPattern}.*`, 'g')) ?? [];
+  return matches.map((match) => match.trimStart());
 }
