@@ -1,24 +1,42 @@
-import { Database } from 'node-sqlite3-wasm';
+import { Database, type Statement } from 'node-sqlite3-wasm';
 
 import type { Connection, SqlParameters } from '../src/database/connection';
+import { createCachingConnection, type PreparedStatement } from '../src/database/statementCache';
 
 export interface NodeConnection extends Connection {
+  prepareAsync(sql: string): Promise<PreparedStatement>;
   closeAsync(): Promise<void>;
 }
 
 /** Real SQLite behind expo-sqlite's method names. Without `filePath` the database is in memory. */
 export function openNodeConnection(filePath?: string): NodeConnection {
   const sqlite = new Database(filePath);
+  const statements: Statement[] = [];
   // This build has no shared memory, so a file supports WAL only with an exclusive lock.
   sqlite.exec('PRAGMA locking_mode = EXCLUSIVE');
+
+  async function prepareAsync(sql: string): Promise<PreparedStatement> {
+    const statement = sqlite.prepare(sql);
+    statements.push(statement);
+    return {
+      executeAsync: async <Row>(parameters: SqlParameters) => {
+        const rows = statement.all(parameters) as Row[];
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => statement.finalize(),
+    };
+  }
+
   return {
-    execAsync: async (sql) => sqlite.exec(sql),
-    runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
-    getFirstAsync: async <Row>(sql: string, parameters: SqlParameters) =>
-      sqlite.get(sql, parameters) as Row | null,
-    getAllAsync: async <Row>(sql: string, parameters: SqlParameters) =>
-      sqlite.all(sql, parameters) as Row[],
-    isInTransactionAsync: async () => sqlite.inTransaction,
-    closeAsync: async () => sqlite.close(),
+    ...createCachingConnection({
+      prepareAsync,
+      execAsync: async (sql) => sqlite.exec(sql),
+      isInTransactionAsync: async () => sqlite.inTransaction,
+    }),
+    prepareAsync,
+    closeAsync: async () => {
+      for (const statement of statements) if (!statement.isFinalized) statement.finalize();
+      sqlite.close();
+    },
   };
 }

@@ -4,7 +4,7 @@ export type SqlParameters = SqlValue[] | Record<string, SqlValue>;
 /** The methods of expo-sqlite's `SQLiteDatabase` that the repositories use. */
 export interface Connection {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, parameters: SqlParameters): Promise<{ changes: number }>;
+  runAsync(sql: string, parameters: SqlParameters): Promise<unknown>;
   getFirstAsync<Row>(sql: string, parameters: SqlParameters): Promise<Row | null>;
   getAllAsync<Row>(sql: string, parameters: SqlParameters): Promise<Row[]>;
   isInTransactionAsync(): Promise<boolean>;
