@@ -3,20 +3,16 @@ import type { AchievementUnlock, SessionTotal } from '../domain/achievement';
 import type { LocalDate } from '../domain/time';
 
 export function listSessionTotals(connection: Connection): Promise<SessionTotal[]> {
-  return connection.getAllAsync<SessionTotal>(
-    `SELECT CAST(substr(localDate, 6, 2) AS INTEGER) AS localMonth, localHour,
-            count(*) AS sessionCount, sum(endedAt - startedAt) AS creditedMs
-     FROM ventilation_sessions WHERE status = 'completed' GROUP BY localMonth, localHour`,
-    [],
-  );
+  return connection.getAllAsync<SessionTotal>('SELECT * FROM session_totals', []);
 }
 
 export async function listStreakDates(connection: Connection): Promise<LocalDate[]> {
-  const rows = await connection.getAllAsync<{ localDate: LocalDate }>(
-    'SELECT localDate FROM streak_dates',
+  // One JSON value is faster to transfer than one row for each day.
+  const row = await connection.getFirstAsync<{ datesJson: string }>(
+    'SELECT json_group_array(localDate) AS datesJson FROM streak_dates',
     [],
   );
-  return rows.map(({ localDate }) => localDate);
+  return JSON.parse(row?.datesJson ?? '[]') as LocalDate[];
 }
 
 export async function insertStreakDate(

@@ -10,6 +10,19 @@ function createHourRebuildSql(row: 'OLD' | 'NEW'): string {
     GROUP BY roomId;`;
 }
 
+/** Trigger statements that add (`sign` 1) or subtract (-1) the OLD or NEW session, if completed. */
+function createSessionTotalSql(row: 'OLD' | 'NEW', sign: 1 | -1): string {
+  return `
+    INSERT INTO session_totals
+    SELECT CAST(substr(${row}.localDate, 6, 2) AS INTEGER), ${row}.localHour,
+           ${sign}, ${sign} * (${row}.endedAt - ${row}.startedAt)
+    WHERE ${row}.status = 'completed'
+    ON CONFLICT DO UPDATE SET
+      sessionCount = sessionCount + excluded.sessionCount,
+      creditedMs = creditedMs + excluded.creditedMs;
+    DELETE FROM session_totals WHERE sessionCount = 0;`;
+}
+
 export const CORE_TABLES_MIGRATION = `
   CREATE TABLE rooms (
     id TEXT PRIMARY KEY,
@@ -131,6 +144,28 @@ export const CORE_TABLES_MIGRATION = `
 
   CREATE UNIQUE INDEX ventilation_sessions_running_per_room
     ON ventilation_sessions (roomId) WHERE status = 'running';
+
+  -- The completed sessions of each local month and hour, written only by the triggers below.
+  CREATE TABLE session_totals (
+    localMonth INTEGER NOT NULL,
+    localHour INTEGER NOT NULL,
+    sessionCount INTEGER NOT NULL,
+    creditedMs INTEGER NOT NULL,
+    PRIMARY KEY (localMonth, localHour)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TRIGGER ventilation_sessions_after_insert AFTER INSERT ON ventilation_sessions BEGIN
+    ${createSessionTotalSql('NEW', 1)}
+  END;
+
+  CREATE TRIGGER ventilation_sessions_after_update AFTER UPDATE ON ventilation_sessions BEGIN
+    ${createSessionTotalSql('OLD', -1)}
+    ${createSessionTotalSql('NEW', 1)}
+  END;
+
+  CREATE TRIGGER ventilation_sessions_after_delete AFTER DELETE ON ventilation_sessions BEGIN
+    ${createSessionTotalSql('OLD', -1)}
+  END;
 
   -- Independent of rooms, so that deleting a room does not break a streak.
   CREATE TABLE streak_dates (localDate TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
