@@ -1,3 +1,4 @@
+import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Alert, AppState, type AppStateStatus, type Role } from 'react-native';
 
@@ -84,6 +85,16 @@ export async function openTab(name: string) {
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
+}
+
+/** Moves a slider or flips a switch, without waiting for the result. */
+export function changeValue(label: string, value: number | boolean) {
+  const control = screen.getByLabelText(label);
+  fireEvent(
+    typeof value === 'number' ? control.findByType(NativeSlider) : control,
+    'valueChange',
+    value,
+  );
 }
 
 export function getLastAlert() {

@@ -51,6 +51,7 @@ function AndroidDialogs({
       value: initialDate,
       is24Hour,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_, date) => {
         onChange(date.getTime());
         onClose();
@@ -65,6 +66,7 @@ function AndroidDialogs({
       value: new Date(value),
       maximumDate: maxValue === undefined ? undefined : new Date(maxValue),
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_, date) => openTimeDialog(date),
     });
   });

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -57,8 +57,9 @@ export function Sheet({
     modalRef.current?.present();
     return () => Keyboard.dismiss();
   }, []);
-  // A notification can open another screen, which the sheet must not cover.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+  // A notification can open another screen, which the sheet must not cover unasked.
+  const handleBlur = useEffectEvent(requestClose);
+  useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -94,7 +95,11 @@ export function Sheet({
       handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack gap="lg" style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>
+        <Stack
+          gap="lg"
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
+        >
           <Stack isRow>
             <Stack isFlexible gap="none">
               {overline !== undefined && (

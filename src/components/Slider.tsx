@@ -1,8 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { NumberRange } from '../domain/numbers';
+import { clampToRange, type NumberRange } from '../domain/numbers';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
@@ -16,7 +16,6 @@ interface SliderProps {
   onChange: (value: number) => void;
 }
 
-/** `onChange` reports every step, because a screen reader adjusts a slider without a release. */
 export function Slider({
   label,
   value,
@@ -29,22 +28,33 @@ export function Slider({
   // A `value` that follows the finger arrives late, and would pull the native thumb back.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   return (
-    <NativeSlider
-      accessibilityLabel={label}
-      accessibilityValue={{ text: valueText }}
-      value={dragStartValue ?? value}
-      minimumValue={range.min}
-      maximumValue={range.max}
-      step={step}
-      tapToSeek
-      onSlidingStart={() => setDragStartValue(value)}
-      onSlidingComplete={() => setDragStartValue(null)}
-      onValueChange={(nextValue) => onChange(Math.round(nextValue))}
-      minimumTrackTintColor={colors.primary}
-      maximumTrackTintColor={colors.border}
-      thumbTintColor={colors.primary}
-      style={styles.slider}
-    />
+    // On iOS the library's view forwards no VoiceOver gesture, so this view handles them.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onChange(clampToRange(value + (actionName === 'increment' ? step : -step), range))
+      }
+    >
+      <NativeSlider
+        importantForAccessibility="no-hide-descendants"
+        value={dragStartValue ?? value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={step}
+        tapToSeek
+        onSlidingStart={() => setDragStartValue(value)}
+        onSlidingComplete={() => setDragStartValue(null)}
+        onValueChange={(nextValue) => onChange(Math.round(nextValue))}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.sliderTrack}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Confetti } from './Confetti';
@@ -10,7 +10,6 @@ import { Medal } from './Medal';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { useAnnouncement } from './useAnnouncement';
 import { SECOND_MS } from '../domain/time';
 import type { Toast } from '../store/appState';
 import { useActions, useAppState } from '../store/StoreProvider';
@@ -45,9 +44,9 @@ export function ToastHost(): ReactNode {
   const { hideToast } = useActions();
   const toast = useAppState((state) => state.toast);
 
-  useAnnouncement(toast && `${toast.title}. ${toast.message}`);
   useEffect(() => {
     if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(`${toast.title}. ${toast.message}`);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);

@@ -32,7 +32,8 @@ export const de: Translation = {
   },
   errors: {
     actionTitle: 'Das hat nicht geklappt',
-    actionMessage: 'Es wurde nichts geändert. Bitte versuche es erneut.',
+    actionMessage: 'Bitte versuche es erneut.',
+    retryFailed: 'Das hat noch nicht geholfen',
     loadTitle: 'Laden fehlgeschlagen',
     failed: {
       title: 'Casement kann deine Daten nicht öffnen',
@@ -183,6 +184,7 @@ export const de: Translation = {
     source: { sensor: 'Sensor', manual: 'Eingabe' },
     add: 'Neuer Messwert',
     save: 'Messwert speichern',
+    saved: 'Messwert gespeichert',
     measured: 'Gemessen',
     future: 'Diese Zeit liegt in der Zukunft. Wähle jetzt oder früher.',
     expired: 'Wähle eine Zeit in den letzten {{days}} Tagen.',
@@ -265,6 +267,7 @@ export const de: Translation = {
     range: { '24h': '24 h', '7d': '7 Tage', '30d': '30 Tage' },
     period: { '24h': 'Letzte 24 Stunden', '7d': 'Letzte 7 Tage', '30d': 'Letzte 30 Tage' },
     summary: '{{range}} · Mittel {{mean}}',
+    negativeRange: '{{min}} bis {{max}}',
     sessionCount_one: '{{count}} Lüftung',
     sessionCount_other: '{{count}} Lüftungen',
     target: 'Ziel {{range}}',
@@ -273,6 +276,7 @@ export const de: Translation = {
     emptyMessage: 'Jeder Messwert wird zu einem Punkt im Diagramm.',
   },
   entries: {
+    title: 'Einträge: {{room}}',
     filterLabel: 'Anzeigen',
     filter: { all: 'Alle', manual: 'Eingaben', sessions: 'Lüften' },
     session: '{{duration}} gelüftet',

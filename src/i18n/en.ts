@@ -29,7 +29,8 @@ export const en = {
   },
   errors: {
     actionTitle: 'That didn’t work',
-    actionMessage: 'Nothing was changed. Please try again.',
+    actionMessage: 'Please try again.',
+    retryFailed: 'That didn’t help yet',
     loadTitle: 'Couldn’t load this',
     failed: {
       title: 'Casement can’t open your data',
@@ -178,6 +179,7 @@ export const en = {
     source: { sensor: 'Sensor', manual: 'Entered' },
     add: 'Add reading',
     save: 'Save reading',
+    saved: 'Reading saved',
     measured: 'Measured',
     future: 'That time is in the future. Choose now or earlier.',
     expired: 'Choose a time within the last {{days}} days.',
@@ -259,6 +261,7 @@ export const en = {
     range: { '24h': '24h', '7d': '7d', '30d': '30d' },
     period: { '24h': 'Last 24 hours', '7d': 'Last 7 days', '30d': 'Last 30 days' },
     summary: '{{range}} · average {{mean}}',
+    negativeRange: '{{min}} to {{max}}',
     sessionCount_one: '{{count}} airing',
     sessionCount_other: '{{count}} airings',
     target: 'Target {{range}}',
@@ -267,6 +270,7 @@ export const en = {
     emptyMessage: 'Each reading adds a point to the charts.',
   },
   entries: {
+    title: 'Entries: {{room}}',
     filterLabel: 'Show',
     filter: { all: 'All', manual: 'Entered', sessions: 'Airings' },
     session: 'Aired for {{duration}}',

@@ -15,6 +15,7 @@ export interface NumberFormatter {
 }
 
 export const ABS_HUM_SYMBOL = 'g/m³';
+export const MINUS_SIGN = '−';
 
 export function createNumberFormatter(languageTag: string, unit: TemperatureUnit): NumberFormatter {
   const temperatureSymbol = `°${unit}`;
@@ -26,7 +27,7 @@ export function createNumberFormatter(languageTag: string, unit: TemperatureUnit
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     }));
-    return numberFormat.format(roundToDigits(value, fractionDigits)).replace('-', '−');
+    return numberFormat.format(roundToDigits(value, fractionDigits)).replace('-', MINUS_SIGN);
   }
 
   function formatQuantity(value: number, symbol: string, fractionDigits = 0): string {

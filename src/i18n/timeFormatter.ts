@@ -26,21 +26,19 @@ export function createTimeFormatter(locale: DeviceLocale, t: TFunction): TimeFor
     };
   }
 
-  const formatTime = createFormat(
-    locale.uses24HourClock
-      ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-  );
-  const formatFullHour = locale.uses24HourClock
-    ? formatTime
-    : createFormat({ hour: 'numeric', hourCycle: 'h12' });
+  const hourOptions: Intl.DateTimeFormatOptions = locale.uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', hourCycle: 'h12' };
+  const formatTime = createFormat({ ...hourOptions, minute: '2-digit' });
+  // UTC, because for a past date Hermes's Date uses the current offset and Intl the historical one.
+  const formatUtcHour = createFormat({ ...hourOptions, timeZone: 'UTC' });
   const formatDate = createFormat({ day: 'numeric', month: 'short' });
   const formatLongDate = createFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 
   return {
     formatTime,
     formatDate,
-    formatHour: (localHour) => formatFullHour(new Date(2000, 0, 1, localHour).getTime()),
+    formatHour: (localHour) => formatUtcHour(localHour * HOUR_MS),
     formatWeekday: createFormat({ weekday: 'short' }),
     formatWeekdayInitial: createFormat({ weekday: 'narrow' }),
     formatDay: (time, now) => {

@@ -19,6 +19,9 @@ import { useTheme } from '../theme/useTheme';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<StackRoutes>();
 
+/** Swiping back starts at the edge only, because charts and sliders use horizontal drags. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Not `presentation: 'modal'`, which on iOS would cover the sheets and the toast. */
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
@@ -29,7 +32,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, ...colors } }}>
       <SheetProvider>
-        <Navigator screenOptions={{ headerShown: false }}>
+        <Navigator screenOptions={SCREEN_OPTIONS}>
           {isOnboardingCompleted ? (
             <Screen name="Tabs" component={TabNavigator} />
           ) : (

@@ -25,7 +25,7 @@ const TEXT_USAGE: ColorUsage = {
 };
 
 const GRAPHIC_USAGE: ColorUsage = {
-  card: ['inputBorder'],
+  card: ['inputBorder', 'temperatureLine'],
   neutralTint: ['primary', 'accent', 'danger'],
   heroEnd: ['onHeroAccent'],
   onHero: ['heroEnd'],

@@ -11,14 +11,13 @@ import {
   pressControl,
   renderApp,
 } from '../renderApp';
+import { submitClimate } from '../roomScreenHelpers';
 import { createTestDependencies } from '../testDependencies';
 
 async function addBedroomReading(temperature: string, humidity: string) {
   await pressControl(/Bedroom/);
   await pressControl('Add reading');
-  await enterText('Temperature', temperature);
-  await enterText('Humidity', humidity);
-  await pressControl('Save reading');
+  await submitClimate(temperature, humidity);
 }
 
 describe('acceptance check 1: fresh install with every permission skipped', () => {

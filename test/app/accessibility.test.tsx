@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildReading, buildRoom } from '../builders';
@@ -49,6 +49,18 @@ describe('names and states', () => {
 
     expect(screen.getByLabelText('Lowest')).toHaveAccessibilityValue({ text: /^40\s%$/ });
   });
+
+  it('moves a slider by one step on the increment action', async () => {
+    await launchApp();
+    await pressControl('Add room');
+
+    fireEvent(screen.getByLabelText('Lowest'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Lowest')).toHaveAccessibilityValue({ text: /^41\s%$/ });
+  });
 });
 
 describe('with the Add reading sheet open', () => {
@@ -66,7 +78,7 @@ describe('with the Add reading sheet open', () => {
   it('announces a field error', async () => {
     await submitClimate('21', '101');
 
-    expect(listAnnouncements()).toEqual([expect.stringContaining('Enter a number from 0 to 100.')]);
+    expect(listAnnouncements()).toEqual(['Humidity: Enter a number from 0 to 100.']);
   });
 
   it('announces an error toast', async () => {
@@ -74,9 +86,17 @@ describe('with the Add reading sheet open', () => {
 
     await submitClimate('21', '65');
 
-    expect(listAnnouncements()).toEqual([
-      'That didn’t work. Nothing was changed. Please try again.',
-    ]);
+    expect(listAnnouncements()).toEqual(['That didn’t work. Please try again.']);
+  });
+
+  it('announces the error toast again when the retry fails too', async () => {
+    rejectNextCommit(dependencies);
+    await submitClimate('21', '65');
+    rejectNextCommit(dependencies);
+
+    await pressControl('Save reading');
+
+    expect(listAnnouncements()).toHaveLength(2);
   });
 
   if (Platform.OS === 'android') {

@@ -68,7 +68,7 @@ export function TextField({
           </Text>
         )}
       </Stack>
-      <FieldError message={errorMessage} />
+      <FieldError fieldLabel={label} message={errorMessage} />
       {hint !== undefined && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -25,6 +25,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <ErrorScreen kind="render" onRetry={() => this.setState({ hasError: false })} />;
+    return <ErrorScreen kind="render" onRetry={async () => this.setState({ hasError: false })} />;
   }
 }

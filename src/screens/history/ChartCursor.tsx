@@ -7,6 +7,7 @@ import { findCursorIndex, getPointX, type TimeScale } from './chartScale';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ChartPoint, ChartSeries } from '../../domain/chartSeries';
+import type { Timestamp } from '../../domain/time';
 import { joinCaptionParts } from '../../i18n/formatter';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
@@ -19,6 +20,11 @@ interface ChartCursorProps {
   children: ReactNode;
 }
 
+interface PointReadoutProps extends ChartPoint {
+  /** Shown for a long bucket, whose value is a mean. */
+  endTime: Timestamp | undefined;
+}
+
 const DRAG_THRESHOLD = 8;
 
 /**
@@ -26,7 +32,7 @@ const DRAG_THRESHOLD = 8;
  * charts, and moving it does not render them again.
  */
 export function ChartCursor({
-  series: { points },
+  series: { points, range },
   timeScale,
   children,
 }: ChartCursorProps): ReactNode {
@@ -57,7 +63,10 @@ export function ChartCursor({
                 { left: getPointX(timeScale, cursorIndex), backgroundColor: colors.text },
               ]}
             />
-            <PointReadout {...point} />
+            <PointReadout
+              {...point}
+              endTime={range === '24h' ? undefined : points[cursorIndex + 1]?.startTime}
+            />
           </>
         )}
       </View>
@@ -65,15 +74,21 @@ export function ChartCursor({
   );
 }
 
-function PointReadout({ startTime, climate, isInterpolated }: ChartPoint): ReactNode {
+function PointReadout({
+  startTime,
+  endTime,
+  climate,
+  isInterpolated,
+}: PointReadoutProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDayAndTime, formatRh, formatTemperature } = useFormatter();
+  const { formatDayAndTime, formatRh, formatTemperature, formatTime } = useFormatter();
   const now = useAppState((state) => state.now);
   return (
     <Stack isRow gap="sm" style={[styles.readout, { backgroundColor: colors.toast }]}>
       <Text variant="caption" color="onHero">
         {formatDayAndTime(startTime, now)}
+        {endTime !== undefined && `–${formatTime(endTime)}`}
       </Text>
       <Text variant="bodyBold" color="onHero">
         {climate && !isInterpolated

@@ -11,6 +11,7 @@ import { Stack } from '../../components/Stack';
 import type { ChartSeries, SeriesSummary } from '../../domain/chartSeries';
 import type { NumberRange } from '../../domain/numbers';
 import { convertFromCelsius, convertRangeFromCelsius } from '../../domain/temperature';
+import { MINUS_SIGN } from '../../i18n/numberFormatter';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
 import { BORDER_WIDTH, SPACING } from '../../theme/metrics';
@@ -49,10 +50,12 @@ export function ClimateCharts({
     formatWithUnit: (value: number) => string,
   ): string {
     if (formatValue(min) === formatValue(max)) return formatWithUnit(mean);
-    return t('history.summary', {
-      range: `${formatValue(min)}–${formatWithUnit(max)}`,
-      mean: formatValue(mean),
-    });
+    const bounds = { min: formatValue(min), max: formatWithUnit(max) };
+    // A dash between negative bounds would read as a sign.
+    const range = bounds.min.startsWith(MINUS_SIGN)
+      ? t('history.negativeRange', bounds)
+      : `${bounds.min}–${bounds.max}`;
+    return t('history.summary', { range, mean: formatValue(mean) });
   }
 
   return (
@@ -73,7 +76,7 @@ export function ClimateCharts({
         <SeriesChart
           title={t('common.temperature')}
           summaryText={formatSummary(tempC, formatTemperatureValue, formatTemperature)}
-          color="accentGraphic"
+          color="temperatureLine"
           series={series}
           getValue={(climate) => convertFromCelsius(climate.tempC, unit)}
           timeScale={timeScale}

@@ -72,6 +72,13 @@ describe('with two manual readings around a session, and an older sensor reading
     expect(screen.getByLabelText('Humidity: 65 %')).toBeOnTheScreen();
   });
 
+  it('removes the humidity of a deleted reading from the session', async () => {
+    await pressControl('Delete the reading of 09:15');
+    await pressAlertButton('Delete');
+
+    expect(screen.queryByText(/Humidity 65 → 50 %/)).not.toBeOnTheScreen();
+  });
+
   it('shows an error and keeps the reading when the deletion fails', async () => {
     rejectNextCommit(dependencies);
 

@@ -8,14 +8,18 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
 import { ENTRY_FILTERS, type EntryFilter } from '../../domain/historyEntry';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectRoom } from '../../store/selectors';
+import { useAppState } from '../../store/StoreProvider';
 import { SPACING } from '../../theme/metrics';
 
 export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactNode {
   const { t } = useTranslation();
+  const { roomId } = route.params;
+  const roomName = useAppState((state) => selectRoom(state, roomId)?.room.name ?? '');
   const [filter, setFilter] = useState<EntryFilter>('all');
   return (
     <Screen>
-      <StackHeader title={t('history.allEntries')} />
+      <StackHeader title={t('entries.title', { room: roomName })} />
       <View style={styles.filter}>
         <SegmentedControl
           label={t('entries.filterLabel')}
@@ -25,7 +29,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactNode {
           onChange={setFilter}
         />
       </View>
-      <EntryList key={filter} roomId={route.params.roomId} filter={filter} />
+      <EntryList key={filter} roomId={roomId} filter={filter} />
     </Screen>
   );
 }

@@ -19,7 +19,6 @@ export function useEntryPages(roomId: string, filter: EntryFilter): EntryPages {
   const { loadEntryPage, logError, removeManualReading } = useActions();
   const [cursor, setCursor] = useState<Timestamp | null>(null);
   const [pages, setPages] = useState<EntryPage[]>([]);
-  const [removedReadings, setRemovedReadings] = useState<Reading[]>([]);
   const [hasFailed, setHasFailed] = useState(false);
   const [retryCount, retryPage] = useReducer((count: number) => count + 1, 0);
 
@@ -40,17 +39,21 @@ export function useEntryPages(roomId: string, filter: EntryFilter): EntryPages {
     };
   }, [loadEntryPage, logError, roomId, filter, cursor, retryCount]);
 
-  const entries = pages
-    .flatMap((page) => page.entries)
-    .filter((entry) => entry.kind === 'session' || !removedReadings.includes(entry.reading));
+  async function loadPages(startCursor: Timestamp | null, pageCount: number): Promise<EntryPage[]> {
+    const page = await loadEntryPage(roomId, filter, startCursor);
+    if (pageCount <= 1 || page.nextCursor === null) return [page];
+    return [page, ...(await loadPages(page.nextCursor, pageCount - 1))];
+  }
+
   return {
-    entries: pages.length > 0 ? entries : null,
+    entries: pages.length > 0 ? pages.flatMap((page) => page.entries) : null,
     hasFailed,
     retryPage,
     loadNextPage: () => setCursor(pages.at(-1)?.nextCursor ?? cursor),
     removeReading: async (reading) => {
       await removeManualReading(reading);
-      setRemovedReadings((readings) => [...readings, reading]);
+      // Every page loads again, because a session's rhBefore or rhAfter may come from `reading`.
+      setPages(await loadPages(null, pages.length));
     },
   };
 }

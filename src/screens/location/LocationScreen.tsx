@@ -27,6 +27,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>): ReactNo
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function closeScreen(): void {
+    setIsSheetOpen(false);
     // The user may have left while the position was pending.
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -101,6 +101,14 @@ describe('takenAt', () => {
     expect(await listTableRows(dependencies, 'readings')).toMatchObject([{ takenAt }]);
   });
 
+  it('counts as unsaved input when it is selected', async () => {
+    await selectTimestamp(parseLocalTime('2027-01-10T21:30'));
+
+    await pressControl('Close');
+
+    expect(getLastAlert().title).toBe('Discard your changes?');
+  });
+
   it.each([
     { name: '1 min in the future', takenAt: NOW + MINUTE_MS, expectedMessage: /in the future/ },
     { name: '91 days ago', takenAt: NOW - 91 * DAY_MS, expectedMessage: /last 90 days/ },

@@ -25,7 +25,7 @@ interface AddReadingSheetProps {
 export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
-  const { addManualReading, getNow } = useActions();
+  const { addManualReading, getNow, showToast } = useActions();
   const { runTask } = useTask();
   const { control, formState, handleSubmit } = useClimateForm(INDOOR_TEMP_RANGE_C);
   // null stands for the time of saving.
@@ -35,6 +35,14 @@ export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactN
   async function saveReading(climate: Climate): Promise<void> {
     if (timestampError) return;
     await addManualReading(room.id, climate, takenAt ?? getNow());
+    // An earlier reading may change nothing that is on the screen.
+    if (takenAt !== null) {
+      showToast({
+        kind: 'success',
+        title: t('reading.saved'),
+        message: formatDayAndTime(takenAt, getNow()),
+      });
+    }
     onClose();
   }
 
@@ -42,7 +50,7 @@ export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactN
     <Sheet
       overline={room.name}
       title={t('reading.add')}
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={formState.isDirty || takenAt !== null}
       onClose={onClose}
     >
       <ClimateFields control={control} />
@@ -59,7 +67,10 @@ export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactN
           />
         </RowGroup>
         {timestampError && (
-          <FieldError message={t(`reading.${timestampError}`, { days: RETENTION_DAYS })} />
+          <FieldError
+            fieldLabel={t('reading.measured')}
+            message={t(`reading.${timestampError}`, { days: RETENTION_DAYS })}
+          />
         )}
       </Stack>
       <Button label={t('reading.save')} onPress={() => runTask(handleSubmit(saveReading))} />

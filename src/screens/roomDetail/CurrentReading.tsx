@@ -13,7 +13,7 @@ import { isReadingStale } from '../../domain/reading';
 import { isAboveTargetRh } from '../../domain/room';
 import { joinCaptionParts } from '../../i18n/formatter';
 import { ABS_HUM_SYMBOL } from '../../i18n/numberFormatter';
-import { getReadingCaption } from '../../i18n/readingText';
+import { formatRoomRh, getReadingCaption } from '../../i18n/readingText';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
 import { SPACING } from '../../theme/metrics';
@@ -51,7 +51,7 @@ export function CurrentReading({
         />
         <StatisticTile
           label={t('common.humidity')}
-          value={formatter.formatNumber(reading.rh)}
+          value={formatRoomRh(room, reading.rh, formatter)}
           unit="%"
           color={!isStale && isAboveTargetRh(room, reading.rh) ? 'accent' : color}
         />

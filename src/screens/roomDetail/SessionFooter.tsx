@@ -27,7 +27,7 @@ export function SessionFooter({
   const { isNarrow, hasLargeText } = useLayout();
   const navigation = useStackNavigation();
   const { startSession } = useActions();
-  const { runTask } = useTask();
+  const { isRunning, runTask } = useTask();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { room, runningSession, suggestedMin } = assessedRoom;
   const duration = formatMinutes(plannedMin);
@@ -57,6 +57,7 @@ export function SessionFooter({
           <Button
             icon={isNarrow ? undefined : 'window-open-variant'}
             label={t('roomDetail.start')}
+            isBusy={isRunning}
             onPress={() => runTask(() => startSession(room.id, plannedMin).then(openTimer))}
           />
         </Stack>

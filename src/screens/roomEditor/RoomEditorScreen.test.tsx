@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildReading, buildRoom } from '../../../test/builders';
 import {
+  changeValue,
   enterText,
   flushUpdates,
   getLastAlert,
@@ -19,11 +20,6 @@ import type { TestDependencies } from '../../../test/testDependencies';
 
 let dependencies: TestDependencies;
 
-async function changeValue(label: string, value: number | boolean) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await flushUpdates();
-}
-
 describe('adding a room', () => {
   beforeEach(async () => {
     dependencies = await launchApp();
@@ -33,10 +29,11 @@ describe('adding a room', () => {
   it('stores the value of every field', async () => {
     await enterText('Name', '  Studio ');
     await pressControl('Office', 'radio');
-    await changeValue('Lowest', 35);
-    await changeValue('Highest', 55);
-    await changeValue('Heating season', true);
-    await changeValue('Default length', 20);
+    changeValue('Lowest', 35);
+    changeValue('Highest', 55);
+    changeValue('Heating season', true);
+    changeValue('Default length', 20);
+    await flushUpdates();
     await pressControl(/^Outside walls/);
     await pressControl(/^Renovated/, 'radio');
     await pressControl(/^Floor area/);
@@ -83,15 +80,17 @@ describe('adding a room', () => {
 
   it('rejects a targetRhMin that equals targetRhMax', async () => {
     await enterText('Name', 'Studio');
-    await changeValue('Lowest', 60);
+    changeValue('Lowest', 60);
+    await flushUpdates();
     await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/lowest humidity must be below/);
   });
 
   it('clears the range error when targetRhMin is corrected', async () => {
-    await changeValue('Highest', 35);
-    await changeValue('Lowest', 30);
+    changeValue('Highest', 35);
+    changeValue('Lowest', 30);
+    await flushUpdates();
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
@@ -133,7 +132,8 @@ describe('editing Bedroom in a home that also has Küche', () => {
   });
 
   it('updates the advice when only heatingSeason changes', async () => {
-    await changeValue('Heating season', true);
+    changeValue('Heating season', true);
+    await flushUpdates();
     await pressControl('Save');
 
     expect(screen.getByRole('heading', { name: 'Open wide for 8 min' })).toBeOnTheScreen();

@@ -40,7 +40,7 @@ export function TargetHumiditySection({ control }: RoomFormSectionProps): ReactN
           onChange={maxField.onChange}
         />
       </RowGroup>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError fieldLabel={t('editor.targetHumidity')} message={fieldState.error?.message} />
     </Section>
   );
 }

@@ -17,7 +17,7 @@ import { isReadingStale } from '../../domain/reading';
 import { getActiveSnoozeEnd } from '../../domain/recommendation';
 import { isAboveTargetRh } from '../../domain/room';
 import { getAdviceText } from '../../i18n/adviceText';
-import { getReadingCaption } from '../../i18n/readingText';
+import { formatRoomRh, getReadingCaption } from '../../i18n/readingText';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
@@ -69,7 +69,7 @@ export function RoomRow({ assessedRoom, moldRiskLevel }: RoomRowProps): ReactNod
             unit={formatter.temperatureSymbol}
           />
           <Measurement
-            value={formatter.formatNumber(reading.rh)}
+            value={formatRoomRh(room, reading.rh, formatter)}
             unit="%"
             color={isAboveTargetRh(room, reading.rh) ? 'accent' : 'text'}
           />

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { buildReading, buildRoom, parseLocalTime } from '../../../test/builders';
 import {
+  changeValue,
   advanceTimers,
   flushUpdates,
   launchApp,
@@ -22,10 +23,6 @@ async function openSettings() {
   });
   await openTab('Settings');
   return dependencies;
-}
-
-function changeValue(label: string, value: number | boolean) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
 }
 
 async function selectTime(label: string, time: string) {

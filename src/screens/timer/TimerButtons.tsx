@@ -25,7 +25,7 @@ export function TimerButtons({ session, isEnded }: TimerButtonsProps): ReactNode
   const { t } = useTranslation();
   const { completeSession, discardSession, extendSession, stopSession, getNow } = useActions();
   const { confirmAction } = useConfirmation();
-  const { runTask } = useTask();
+  const { isRunning, runTask } = useTask();
   const showCompletionToast = useCompletionToast();
   const { roomId } = session;
 
@@ -47,7 +47,12 @@ export function TimerButtons({ session, isEnded }: TimerButtonsProps): ReactNode
   if (isEnded) {
     return (
       <>
-        <Button icon="check" label={t('timer.complete')} onPress={handleComplete} />
+        <Button
+          icon="check"
+          label={t('timer.complete')}
+          isBusy={isRunning}
+          onPress={handleComplete}
+        />
         <Button
           variant="muted"
           label={t('timer.discard')}
