@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist, withXcodeProject } from 'expo/config-plugins';
 
 /** expo-notifications always adds the push entitlement, but every notification here is local. */
 function removePushEntitlement(config: ExpoConfig): ExpoConfig {
@@ -18,7 +18,16 @@ function removeFetchBackgroundMode(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Without a source map, Hermes embeds 1 MB of debug information. Android writes one by default. */
+function enableIosSourceMap(config: ExpoConfig): ExpoConfig {
+  return withXcodeProject(config, (modConfig) => {
+    const filePath = '"$(PROJECT_DIR)/main.jsbundle.map"';
+    modConfig.modResults.addBuildProperty('SOURCEMAP_FILE', filePath, 'Release');
+    return modConfig;
+  });
+}
+
 /** `config` is app.json. Mods run in reverse order of registration, so these follow its plugins. */
 export default function createConfig({ config }: { config: ExpoConfig }): ExpoConfig {
-  return removePushEntitlement(removeFetchBackgroundMode(config));
+  return enableIosSourceMap(removePushEntitlement(removeFetchBackgroundMode(config)));
 }

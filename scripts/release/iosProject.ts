@@ -45,4 +45,9 @@ export function checkIosProject(projectDirectory: string): void {
 
   const entitlements = readAppFile('Casement.entitlements').match(/(?<=<key>)[^<]+/g);
   assert.equal(entitlements, null, `Casement.entitlements must be empty, got ${entitlements}`);
+
+  assert.ok(
+    readAppFile('../Casement.xcodeproj/project.pbxproj').includes('SOURCEMAP_FILE = '),
+    'project.pbxproj must set SOURCEMAP_FILE, or the bytecode is larger than checkBundle measures',
+  );
 }
