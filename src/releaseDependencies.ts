@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { createDatabase } from './database/database';
+import { createCachingConnection } from './database/statementCache';
 import { I18N_BY_LANGUAGE } from './i18n/i18n';
 import { systemClock } from './platform/clock';
 import { asyncStorageFlagStore } from './platform/expo/asyncStorageFlagStore';
@@ -18,7 +19,7 @@ import type { Dependencies } from './services/dependencies';
 
 export function createReleaseDependencies(): Dependencies {
   return {
-    database: createDatabase(openExpoConnection),
+    database: createDatabase(async () => createCachingConnection(await openExpoConnection())),
     flagStore: asyncStorageFlagStore,
     clock: systemClock,
     logger: consoleLogger,
