@@ -16,8 +16,8 @@ export function parseLocalTime(text: string) {
   return new Date(text).getTime();
 }
 
-/** A Monday in winter, outside quiet hours. */
-export const NOW = parseLocalTime('2027-01-11T10:00');
+/** 10:00 in Berlin on a Monday in winter, outside quiet hours. */
+export const NOW = Date.parse('2027-01-11T10:00+01:00');
 
 export function buildRoom(overrides: Partial<Room> = {}): Room {
   return {
