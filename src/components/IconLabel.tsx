@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type Role } from 'react-native';
+import type { Role } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -15,7 +15,7 @@ interface IconLabelProps {
 
 export function IconLabel({ icon, label, color, role }: IconLabelProps): ReactNode {
   return (
-    <Stack isRow gap="xs" style={styles.row}>
+    <Stack isRow gap="xs">
       <Icon name={icon} size={16} color={color} />
       <Text role={role} variant="captionBold" color={color}>
         {label}
@@ -23,7 +23,3 @@ export function IconLabel({ icon, label, color, role }: IconLabelProps): ReactNo
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-});

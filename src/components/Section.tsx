@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextButton, type LabeledAction } from './TextButton';
-import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
 interface SectionProps {
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
   },
-  title: { maxWidth: '100%' },
+  title: { maxWidth: '100%', paddingVertical: SPACING.xs },
   dot: { width: 5, height: 5, borderRadius: RADIUS.full },
 });

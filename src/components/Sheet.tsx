@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BAR_MAX_FONT_SCALE } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetProvider';
 import { Stack } from './Stack';
@@ -107,7 +108,7 @@ export function Sheet({
                   {overline}
                 </Text>
               )}
-              <Text role="heading" variant="titleLarge">
+              <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                 {title}
               </Text>
             </Stack>
