@@ -5,7 +5,7 @@ import {
   OUTDOOR_PROFILE,
   type ClimateProfile,
 } from './generatedClimate';
-import type { Accessory, Characteristic } from '../src/domain/sensor';
+import type { Accessory, Characteristic } from '../src/domain/smartHome/sensor';
 
 export interface FakeAccessory extends Omit<Accessory, 'characteristic' | 'currentValue'> {
   characteristics: Characteristic[];

@@ -1,6 +1,11 @@
 import { DEFAULT_ACCESSORIES, type FakeAccessory } from './fakeAccessories';
 import { generateClimate } from './generatedClimate';
-import type { Accessory, Characteristic, SensorValue, SmartHomeAccess } from '../src/domain/sensor';
+import type {
+  Accessory,
+  Characteristic,
+  SensorValue,
+  SmartHomeAccess,
+} from '../src/domain/smartHome/sensor';
 import { DAY_MS, MINUTE_MS, type Timestamp } from '../src/domain/time';
 import type { Clock } from '../src/platform/clock';
 import { SmartHomeAccessError, type SmartHome } from '../src/platform/smartHome';

@@ -3,8 +3,8 @@ import { roundToDigits } from '../src/domain/numbers';
 import type { OutdoorSnapshot } from '../src/domain/outdoor';
 import type { Climate } from '../src/domain/psychrometrics';
 import type { Reading } from '../src/domain/reading';
+import { createSession, type CompletedSession } from '../src/domain/sessions/ventilationSession';
 import { HOUR_MS, MINUTE_MS, type Timestamp } from '../src/domain/time';
-import { createSession, type CompletedSession } from '../src/domain/ventilationSession';
 
 export interface Period {
   startTime: Timestamp;

@@ -11,12 +11,12 @@ import { insertStreakDate, insertUnlock } from '../src/database/achievementRepos
 import type { Connection } from '../src/database/connection';
 import type { Database } from '../src/database/database';
 import { upsertSession } from '../src/database/sessionRepository';
-import { listReachedAchievementIds } from '../src/domain/achievement';
 import type { Climate } from '../src/domain/psychrometrics';
 import { DEFAULT_ROOM_INPUT, type Room } from '../src/domain/room';
-import { calculateStreak } from '../src/domain/streak';
+import { listReachedAchievementIds } from '../src/domain/sessions/achievement';
+import { calculateStreak } from '../src/domain/sessions/streak';
+import { getPlannedEnd } from '../src/domain/sessions/ventilationSession';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from '../src/domain/time';
-import { getPlannedEnd } from '../src/domain/ventilationSession';
 import { readSessionStatistics } from '../src/services/sessionStatistics';
 
 interface SampleRoom {

@@ -8,8 +8,8 @@ import { updateSettings } from '../src/database/settingsRepository';
 import type { OutdoorSnapshot } from '../src/domain/outdoor';
 import type { Reading } from '../src/domain/reading';
 import type { Room } from '../src/domain/room';
+import type { VentilationSession } from '../src/domain/sessions/ventilationSession';
 import type { Settings } from '../src/domain/settings';
-import type { VentilationSession } from '../src/domain/ventilationSession';
 
 export interface Fixture {
   settings?: Partial<Settings>;

@@ -1,15 +1,18 @@
 import type { HomeState, RoomState } from '../src/domain/homeState';
 import type { OutdoorSnapshot } from '../src/domain/outdoor';
 import type { Reading } from '../src/domain/reading';
-import { createRecommendation, type Recommendation } from '../src/domain/recommendation';
+import {
+  createRecommendation,
+  type Recommendation,
+} from '../src/domain/recommendations/recommendation';
 import { DEFAULT_ROOM_INPUT, type Room } from '../src/domain/room';
-import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { MINUTE_MS } from '../src/domain/time';
 import {
   createSession,
   type CompletedSession,
   type VentilationSession,
-} from '../src/domain/ventilationSession';
+} from '../src/domain/sessions/ventilationSession';
+import { DEFAULT_SETTINGS } from '../src/domain/settings';
+import { MINUTE_MS } from '../src/domain/time';
 
 /** Parses `yyyy-MM-ddTHH:mm` in the current time zone, which is Europe/Berlin under Jest. */
 export function parseLocalTime(text: string) {

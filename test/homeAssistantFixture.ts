@@ -4,7 +4,7 @@ import { NOW } from './builders';
 import { createFakeClock } from './fakeClock';
 import type { HubHome } from './homeAssistantBuilders';
 import { startHomeAssistantServer } from './homeAssistantServer';
-import type { HubCredentials } from '../src/domain/sensor';
+import type { HubCredentials } from '../src/domain/smartHome/sensor';
 import type { CredentialStore } from '../src/platform/credentialStore';
 import { createHomeAssistant } from '../src/platform/homeAssistant/homeAssistant';
 

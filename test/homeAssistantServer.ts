@@ -9,7 +9,7 @@ import {
   type HubCommand,
   type HubConfig,
 } from './homeAssistantProtocol';
-import type { HubCredentials } from '../src/domain/sensor';
+import type { HubCredentials } from '../src/domain/smartHome/sensor';
 
 const API_PATH = '/api/websocket';
 const HUB_VERSION = '2026.10.0';

@@ -1,6 +1,6 @@
-import type { Characteristic } from '../src/domain/sensor';
-import type { SensorTarget } from '../src/domain/sensorSample';
-import type { SensorLink } from '../src/domain/smartHomeState';
+import type { Characteristic } from '../src/domain/smartHome/sensor';
+import type { SensorTarget } from '../src/domain/smartHome/sensorSample';
+import type { SensorLink } from '../src/domain/smartHome/smartHomeState';
 
 export const ROOM_TARGET: SensorTarget = {
   roomId: 'bedroom',

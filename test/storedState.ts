@@ -1,6 +1,6 @@
 import type { TestDependencies } from './testDependencies';
 import { getSettings } from '../src/database/settingsRepository';
-import type { VentilationSession } from '../src/domain/ventilationSession';
+import type { VentilationSession } from '../src/domain/sessions/ventilationSession';
 
 export function getStoredSettings({ database }: TestDependencies) {
   return database.runQuery(getSettings);

@@ -1,4 +1,4 @@
-import type { HubCredentials } from '../../src/domain/sensor';
+import type { HubCredentials } from '../../src/domain/smartHome/sensor';
 import type { CredentialStore } from '../../src/platform/credentialStore';
 
 let storedCredentials: HubCredentials | null = null;

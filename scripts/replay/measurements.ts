@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { parseDecimal } from '../../src/domain/numbers';
 import type { Climate } from '../../src/domain/psychrometrics';
-import { sanitizeSensorValue, type Characteristic } from '../../src/domain/sensor';
+import { sanitizeSensorValue, type Characteristic } from '../../src/domain/smartHome/sensor';
 import type { Timestamp } from '../../src/domain/time';
 
 interface MeasurementRow {

@@ -1,8 +1,8 @@
 import type { Measurements } from './measurements';
 import { RECORDED_LOCATION_SETTINGS } from '../../dev/fakeWeather';
 import { seedDatabase } from '../../dev/seedDatabase';
-import { isInQuietHours } from '../../src/domain/notificationPolicy';
-import type { RecommendationStatus } from '../../src/domain/reason';
+import { isInQuietHours } from '../../src/domain/recommendations/notificationPolicy';
+import type { RecommendationStatus } from '../../src/domain/recommendations/reason';
 import { getLocalDate, HOUR_MS, type Timestamp } from '../../src/domain/time';
 import { evaluateRooms } from '../../src/services/evaluateRooms';
 import { refreshWeather } from '../../src/services/outdoor';

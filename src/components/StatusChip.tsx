@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, type ChipVariant } from './Chip';
 import type { IconName } from './Icon';
-import type { RecommendationStatus } from '../domain/reason';
+import type { RecommendationStatus } from '../domain/recommendations/reason';
 
 interface StatusChipProps {
   status: RecommendationStatus;

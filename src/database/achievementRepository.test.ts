@@ -3,8 +3,8 @@ import { deleteRoom } from './roomRepository';
 import { seedDatabase } from '../../dev/seedDatabase';
 import { buildCompletedSession, buildRoom, NOW } from '../../test/builders';
 import { createTestDependencies } from '../../test/testDependencies';
+import type { VentilationSession } from '../domain/sessions/ventilationSession';
 import { MINUTE_MS } from '../domain/time';
-import type { VentilationSession } from '../domain/ventilationSession';
 
 const SESSION = buildCompletedSession({
   id: 'first',

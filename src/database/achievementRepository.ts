@@ -1,5 +1,5 @@
 import type { Connection } from './connection';
-import type { AchievementUnlock, SessionTotal } from '../domain/achievement';
+import type { AchievementUnlock, SessionTotal } from '../domain/sessions/achievement';
 import type { LocalDate } from '../domain/time';
 
 export function listSessionTotals(connection: Connection): Promise<SessionTotal[]> {

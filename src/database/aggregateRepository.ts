@@ -1,9 +1,9 @@
 import { createNamedParameters, type Connection } from './connection';
-import type { ReadingMean } from '../domain/chartSeries';
-import type { OutdoorTempTotal } from '../domain/moldRisk';
+import type { ReadingMean } from '../domain/history/chartSeries';
+import { getGridBounds, type BucketValues, type TimeGrid } from '../domain/history/timeGrid';
+import type { OutdoorTempTotal } from '../domain/insights/moldRisk';
 import type { Climate } from '../domain/psychrometrics';
 import { HOUR_MS } from '../domain/time';
-import { getGridBounds, type BucketValues, type TimeGrid } from '../domain/timeGrid';
 
 type BucketRow<Value> = Value & { bucketIndex: number };
 

@@ -1,10 +1,10 @@
 import { createNamedParameters, type Connection } from './connection';
 import { SESSION_READING_JOINS } from './sessionMeasurementRepository';
 import { parseSessionRow, type SessionRow } from './sessionRepository';
-import type { EntryFilter, EntryPage, HistoryEntry } from '../domain/historyEntry';
+import type { EntryFilter, EntryPage, HistoryEntry } from '../domain/history/historyEntry';
 import type { Reading } from '../domain/reading';
+import type { CompletedSession } from '../domain/sessions/ventilationSession';
 import type { Timestamp } from '../domain/time';
-import type { CompletedSession } from '../domain/ventilationSession';
 
 interface EntryQuery {
   roomId: string;

@@ -1,5 +1,5 @@
 import type { Connection, StoredRow } from './connection';
-import type { Recommendation } from '../domain/recommendation';
+import type { Recommendation } from '../domain/recommendations/recommendation';
 
 type RecommendationRow = StoredRow<Recommendation>;
 

@@ -1,5 +1,5 @@
 import type { Connection, StoredRow } from './connection';
-import type { SensorLink } from '../domain/smartHomeState';
+import type { SensorLink } from '../domain/smartHome/smartHomeState';
 
 export async function listSensorLinks(connection: Connection): Promise<SensorLink[]> {
   const rows = await connection.getAllAsync<StoredRow<SensorLink>>(

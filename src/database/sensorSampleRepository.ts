@@ -3,8 +3,12 @@ import { upsertSnapshots } from './outdoorSnapshotRepository';
 import { upsertReadings } from './readingRepository';
 import type { OutdoorSnapshot } from '../domain/outdoor';
 import { READING_MAX_AGE_MS, type Reading } from '../domain/reading';
-import { isPairComplete } from '../domain/sensorPair';
-import { getSampleIntervalEnd, type SensorSample, type SensorTarget } from '../domain/sensorSample';
+import { isPairComplete } from '../domain/smartHome/sensorPair';
+import {
+  getSampleIntervalEnd,
+  type SensorSample,
+  type SensorTarget,
+} from '../domain/smartHome/sensorSample';
 import type { Timestamp } from '../domain/time';
 
 /** Stores a room's sample as a reading, and an outdoor sample as a snapshot. */

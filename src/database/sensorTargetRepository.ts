@@ -1,5 +1,5 @@
 import { createNamedParameters, type Connection } from './connection';
-import type { SensorTarget } from '../domain/sensorSample';
+import type { SensorTarget } from '../domain/smartHome/sensorSample';
 import type { Timestamp } from '../domain/time';
 
 const TARGETS_QUERY = `

@@ -3,7 +3,7 @@ import {
   MAX_READING_LAG_MS,
   MAX_READING_LEAD_MS,
   type SessionMeasurement,
-} from '../domain/airChangeRate';
+} from '../domain/insights/airChangeRate';
 import { OUTDOOR_SOURCES, SNAPSHOT_MAX_AGE_MS } from '../domain/outdoor';
 import type { Timestamp } from '../domain/time';
 

@@ -1,7 +1,7 @@
 import { createNamedParameters, type Connection } from './connection';
+import { getGridBounds, type TimeGrid } from '../domain/history/timeGrid';
+import type { CompletedSession, VentilationSession } from '../domain/sessions/ventilationSession';
 import type { Timestamp } from '../domain/time';
-import { getGridBounds, type TimeGrid } from '../domain/timeGrid';
-import type { CompletedSession, VentilationSession } from '../domain/ventilationSession';
 
 export type SessionRow<Session> = Omit<Session, 'triggeredByRecommendation'> & {
   triggeredByRecommendation: 0 | 1;

@@ -1,5 +1,5 @@
 import { createNamedParameters, type Connection, type StoredRow } from './connection';
-import type { SmartHomeConfig } from '../domain/smartHomeState';
+import type { SmartHomeConfig } from '../domain/smartHome/smartHomeState';
 
 interface ConfigRow extends StoredRow<Omit<SmartHomeConfig, 'outdoorSensors'>> {
   outdoorTempSensorId: string | null;

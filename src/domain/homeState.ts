@@ -1,11 +1,11 @@
 import { getHomeLocation } from './location';
 import { selectOutdoorSnapshot, type OutdoorSnapshot } from './outdoor';
 import type { Reading } from './reading';
-import type { Recommendation } from './recommendation';
+import type { Recommendation } from './recommendations/recommendation';
 import { hasLinkedSensor, type Room } from './room';
+import type { VentilationSession } from './sessions/ventilationSession';
 import type { Settings } from './settings';
 import { HOUR_MS, type Timestamp } from './time';
-import type { VentilationSession } from './ventilationSession';
 
 export interface RoomState {
   room: Room;

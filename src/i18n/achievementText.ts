@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatter } from './formatter';
-import type { Achievement } from '../domain/achievement';
+import type { Achievement } from '../domain/sessions/achievement';
 
 interface AchievementText {
   title: string;

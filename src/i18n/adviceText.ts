@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { Formatter } from './formatter';
 import { formatMinutes } from './timeFormatter';
-import type { AssessedRoom } from '../domain/assessment';
-import type { Reason } from '../domain/reason';
-import { SESSION_INTERVAL_HOURS } from '../domain/statusRules';
+import type { AssessedRoom } from '../domain/recommendations/assessment';
+import type { Reason } from '../domain/recommendations/reason';
+import { SESSION_INTERVAL_HOURS } from '../domain/recommendations/statusRules';
 import type { Timestamp } from '../domain/time';
 
 interface AdviceText {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { joinCaptionParts } from './formatter';
-import type { SyncResult } from '../domain/smartHomeState';
+import type { SyncResult } from '../domain/smartHome/smartHomeState';
 
 interface SyncText {
   title: string;

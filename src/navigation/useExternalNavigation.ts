@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useStackNavigation } from './routes';
 import type { NotificationResponse } from '../domain/notification';
-import { isAwaitingConfirmation } from '../domain/ventilationSession';
+import { isAwaitingConfirmation } from '../domain/sessions/ventilationSession';
 import { useActions, useAppState } from '../store/StoreProvider';
 import { useErrorHandler } from '../store/useErrorHandler';
 

@@ -1,4 +1,4 @@
-import type { HubCredentials } from '../domain/sensor';
+import type { HubCredentials } from '../domain/smartHome/sensor';
 
 /** Secure storage for the address and token of the hub. */
 export interface CredentialStore {

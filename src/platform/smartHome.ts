@@ -1,4 +1,9 @@
-import type { Accessory, HubCredentials, SensorValue, SmartHomeAccess } from '../domain/sensor';
+import type {
+  Accessory,
+  HubCredentials,
+  SensorValue,
+  SmartHomeAccess,
+} from '../domain/smartHome/sensor';
 import type { Timestamp } from '../domain/time';
 
 /** The rejection of a `SmartHome` request. `access` is the cause that the user is shown. */

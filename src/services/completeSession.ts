@@ -6,16 +6,16 @@ import { insertStreakDate, insertUnlock } from '../database/achievementRepositor
 import type { Connection } from '../database/connection';
 import { findRunningSession, upsertSession } from '../database/sessionRepository';
 import { getSettings } from '../database/settingsRepository';
-import { listReachedAchievementIds } from '../domain/achievement';
-import { applyCooldown } from '../domain/recommendationState';
-import { calculateStreak } from '../domain/streak';
-import type { Timestamp } from '../domain/time';
+import { applyCooldown } from '../domain/recommendations/recommendationState';
+import { listReachedAchievementIds } from '../domain/sessions/achievement';
+import { calculateStreak } from '../domain/sessions/streak';
 import {
   applyConfirmation,
   isSessionExpired,
   type CompletionResult,
   type VentilationSession,
-} from '../domain/ventilationSession';
+} from '../domain/sessions/ventilationSession';
+import type { Timestamp } from '../domain/time';
 
 /** Stores the session, the cooldown, the streak date and the unlocks in one transaction. */
 export async function completeSession(

@@ -6,7 +6,7 @@ import { listRooms } from '../database/roomRepository';
 import { listLastSessionEnds, listRunningSessions } from '../database/sessionRepository';
 import { getSettings } from '../database/settingsRepository';
 import type { HomeState } from '../domain/homeState';
-import { createRecommendation } from '../domain/recommendation';
+import { createRecommendation } from '../domain/recommendations/recommendation';
 import type { Timestamp } from '../domain/time';
 
 /** Uses a fixed number of queries, whatever the number of rooms. */

@@ -13,9 +13,9 @@ import {
   generateSampleBatches,
   getImportStart,
   type AccessoryHistory,
-} from '../domain/sensorHistory';
-import { listPairAccessoryIds } from '../domain/sensorPair';
-import type { SensorTarget } from '../domain/sensorSample';
+} from '../domain/smartHome/sensorHistory';
+import { listPairAccessoryIds } from '../domain/smartHome/sensorPair';
+import type { SensorTarget } from '../domain/smartHome/sensorSample';
 import { SECOND_MS, type Timestamp } from '../domain/time';
 import { applyTimeout } from '../platform/timeout';
 

@@ -1,7 +1,7 @@
 import type { Dependencies } from './dependencies';
 import { changeSettings } from './settings';
 import { getSettings, updateSettings } from '../database/settingsRepository';
-import { findNearestCity } from '../domain/citySearch';
+import { findNearestCity } from '../domain/cities/citySearch';
 import {
   getHomeLocation,
   isSamePosition,

@@ -1,8 +1,11 @@
 import type { Dependencies } from './dependencies';
 import type { Connection } from '../database/connection';
 import { findRecommendation, upsertRecommendations } from '../database/recommendationRepository';
-import { createRecommendation, type Recommendation } from '../domain/recommendation';
-import { applySnooze, removeSnooze } from '../domain/recommendationState';
+import {
+  createRecommendation,
+  type Recommendation,
+} from '../domain/recommendations/recommendation';
+import { applySnooze, removeSnooze } from '../domain/recommendations/recommendationState';
 import type { Timestamp } from '../domain/time';
 
 export function snoozeRoom({ database, clock }: Dependencies, roomId: string): Promise<void> {

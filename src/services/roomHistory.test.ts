@@ -9,7 +9,7 @@ import {
   parseLocalTime,
 } from '../../test/builders';
 import { createTestDependencies } from '../../test/testDependencies';
-import { CHART_RANGES } from '../domain/chartSeries';
+import { CHART_RANGES } from '../domain/history/chartSeries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
 
 async function createSeededDependencies(fixture: Fixture) {

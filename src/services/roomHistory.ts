@@ -7,8 +7,8 @@ import {
   createChartSeries,
   type ChartRange,
   type ChartSeries,
-} from '../domain/chartSeries';
-import type { EntryFilter, EntryPage } from '../domain/historyEntry';
+} from '../domain/history/chartSeries';
+import type { EntryFilter, EntryPage } from '../domain/history/historyEntry';
 import type { Timestamp } from '../domain/time';
 
 export function loadChartSeries(

@@ -6,24 +6,24 @@ import {
 } from '../database/aggregateRepository';
 import type { Connection } from '../database/connection';
 import { listSessionMeasurements } from '../database/sessionMeasurementRepository';
+import { createRollingGrid } from '../domain/history/timeGrid';
+import type { RoomState } from '../domain/homeState';
 import {
   estimateAirChangeRate,
   MAX_RATE_SAMPLE_COUNT,
   type AirChangeRate,
-} from '../domain/airChangeRate';
-import type { RoomState } from '../domain/homeState';
+} from '../domain/insights/airChangeRate';
 import {
   calculateMoldRisk,
   calculateOutdoorMeansC,
   INDOOR_HISTORY_HOURS,
   OUTDOOR_HISTORY_HOURS,
   type MoldRisk,
-} from '../domain/moldRisk';
-import { createPeakHumidityGrid, findPeakHumidity } from '../domain/peakHumidityHour';
+} from '../domain/insights/moldRisk';
+import { createPeakHumidityGrid, findPeakHumidity } from '../domain/insights/peakHumidityHour';
+import type { RoomInsights } from '../domain/insights/roomInsights';
 import { getRetentionStart } from '../domain/reading';
-import type { RoomInsights } from '../domain/roomInsights';
 import { HOUR_MS, type Timestamp } from '../domain/time';
-import { createRollingGrid } from '../domain/timeGrid';
 
 const RECENT_MEASUREMENT_COUNT = 3 * MAX_RATE_SAMPLE_COUNT;
 

@@ -7,8 +7,8 @@ import {
   upsertSamples,
 } from '../database/sensorSampleRepository';
 import { listSensorTargets } from '../database/sensorTargetRepository';
-import { listUpdatedLinks, type AccessoryValue } from '../domain/sensorLink';
-import { getLatestValues, pairValues, type SensorSample } from '../domain/sensorSample';
+import { listUpdatedLinks, type AccessoryValue } from '../domain/smartHome/sensorLink';
+import { getLatestValues, pairValues, type SensorSample } from '../domain/smartHome/sensorSample';
 
 /** A device reports its temperature and its humidity in separate messages within this time. */
 const COALESCING_DELAY_MS = 250;

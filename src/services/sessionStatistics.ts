@@ -2,8 +2,8 @@ import type { Dependencies } from './dependencies';
 import { listSessionTotals, listStreakDates, listUnlocks } from '../database/achievementRepository';
 import type { Connection } from '../database/connection';
 import { getSettings } from '../database/settingsRepository';
-import type { SessionStatistics } from '../domain/achievement';
 import { getHomeLocation } from '../domain/location';
+import type { SessionStatistics } from '../domain/sessions/achievement';
 
 export function loadSessionStatistics({ database }: Dependencies): Promise<SessionStatistics> {
   return database.runQuery(readSessionStatistics);

@@ -6,7 +6,6 @@ import {
   listRunningSessions,
   upsertSession,
 } from '../database/sessionRepository';
-import type { Timestamp } from '../domain/time';
 import {
   applyDiscard,
   applyExtension,
@@ -15,7 +14,8 @@ import {
   isSessionExpired,
   type SessionInput,
   type VentilationSession,
-} from '../domain/ventilationSession';
+} from '../domain/sessions/ventilationSession';
+import type { Timestamp } from '../domain/time';
 
 /** Does nothing when the room has a running session, so a double tap starts one. */
 export async function startSession(

@@ -20,7 +20,7 @@ import {
 } from '../../test/smartHomeHelpers';
 import { createTestDependencies } from '../../test/testDependencies';
 import { listRooms } from '../database/roomRepository';
-import { EMPTY_SENSOR_PAIR } from '../domain/sensorPair';
+import { EMPTY_SENSOR_PAIR } from '../domain/smartHome/sensorPair';
 import { SECOND_MS } from '../domain/time';
 
 const BEDROOM_PAIR = { tempSensorId: 'bedroom-temp', humSensorId: 'bedroom-humidity' };

@@ -8,15 +8,15 @@ import {
   findSmartHomeConfig,
   upsertSmartHomeConfig,
 } from '../database/smartHomeConfigRepository';
-import type { HubCredentials } from '../domain/sensor';
-import { clearUnlistedSensors, EMPTY_SENSOR_PAIR } from '../domain/sensorPair';
+import type { HubCredentials } from '../domain/smartHome/sensor';
+import { clearUnlistedSensors, EMPTY_SENSOR_PAIR } from '../domain/smartHome/sensorPair';
 import type {
   SensorPair,
   SmartHomeConfig,
   SmartHomeState,
   SyncFailure,
   SyncResult,
-} from '../domain/smartHomeState';
+} from '../domain/smartHome/smartHomeState';
 import { SECOND_MS } from '../domain/time';
 import { applyTimeout } from '../platform/timeout';
 

@@ -9,10 +9,10 @@ import {
   upsertSensorLinks,
 } from '../database/sensorLinkRepository';
 import { findSmartHomeConfig, upsertSmartHomeConfig } from '../database/smartHomeConfigRepository';
-import type { Accessory } from '../domain/sensor';
-import { createSensorLinks } from '../domain/sensorLink';
-import type { SmartHomeConfig, SyncFailure, SyncResult } from '../domain/smartHomeState';
-import { planSync } from '../domain/syncPlan';
+import type { Accessory } from '../domain/smartHome/sensor';
+import { createSensorLinks } from '../domain/smartHome/sensorLink';
+import type { SmartHomeConfig, SyncFailure, SyncResult } from '../domain/smartHome/smartHomeState';
+import { planSync } from '../domain/smartHome/syncPlan';
 import { SECOND_MS } from '../domain/time';
 import { SmartHomeAccessError } from '../platform/smartHome';
 import { applyTimeout, TimeoutError } from '../platform/timeout';

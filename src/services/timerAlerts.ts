@@ -11,7 +11,7 @@ import {
   getPlannedEnd,
   isAwaitingConfirmation,
   type VentilationSession,
-} from '../domain/ventilationSession';
+} from '../domain/sessions/ventilationSession';
 import { I18N_BY_LANGUAGE } from '../i18n/i18n';
 import { formatMinutes } from '../i18n/timeFormatter';
 

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AssessedRoom } from '../domain/assessment';
 import type { OutdoorSnapshot } from '../domain/outdoor';
 import type { PermissionStatus } from '../domain/permission';
-import { EMPTY_SENSOR_PAIR } from '../domain/sensorPair';
+import type { AssessedRoom } from '../domain/recommendations/assessment';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
-import type { SmartHomeState, SyncFailure } from '../domain/smartHomeState';
+import { EMPTY_SENSOR_PAIR } from '../domain/smartHome/sensorPair';
+import type { SmartHomeState, SyncFailure } from '../domain/smartHome/smartHomeState';
 import type { Timestamp } from '../domain/time';
 import type { DeviceLocale } from '../platform/deviceLocale';
 import type { Dependencies } from '../services/dependencies';

@@ -1,10 +1,10 @@
 import type { ActionContext } from './appState';
-import type { SessionStatistics } from '../domain/achievement';
-import type { ChartRange, ChartSeries } from '../domain/chartSeries';
-import type { EntryFilter, EntryPage } from '../domain/historyEntry';
+import type { ChartRange, ChartSeries } from '../domain/history/chartSeries';
+import type { EntryFilter, EntryPage } from '../domain/history/historyEntry';
 import type { RoomState } from '../domain/homeState';
-import type { MoldRisk } from '../domain/moldRisk';
-import type { RoomInsights } from '../domain/roomInsights';
+import type { MoldRisk } from '../domain/insights/moldRisk';
+import type { RoomInsights } from '../domain/insights/roomInsights';
+import type { SessionStatistics } from '../domain/sessions/achievement';
 import type { Timestamp } from '../domain/time';
 import { loadChartSeries, loadEntryPage } from '../services/roomHistory';
 import { loadMoldRisks, loadRoomInsights } from '../services/roomInsights';

@@ -1,6 +1,6 @@
 import type { ActionContext } from './appState';
 import { commitChange, logRejection, reloadState } from './reloadState';
-import type { SyncResult } from '../domain/smartHomeState';
+import type { SyncResult } from '../domain/smartHome/smartHomeState';
 import { importSensorHistory } from '../services/importSensorHistory';
 import { refreshDeviceLocation } from '../services/location';
 import { refreshWeather } from '../services/outdoor';

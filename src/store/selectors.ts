@@ -1,6 +1,6 @@
 import type { AppState } from './appState';
-import type { AssessedRoom } from '../domain/assessment';
-import { isPairComplete } from '../domain/sensorPair';
+import type { AssessedRoom } from '../domain/recommendations/assessment';
+import { isPairComplete } from '../domain/smartHome/sensorPair';
 
 export function selectRoom({ rooms }: AppState, roomId: string | undefined): AssessedRoom | null {
   return rooms.find(({ room }) => room.id === roomId) ?? null;

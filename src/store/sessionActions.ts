@@ -2,7 +2,7 @@ import type { ActionContext } from './appState';
 import { markExactAlarmOffered } from './notificationActions';
 import { commitChange, logRejection } from './reloadState';
 import { selectRoom } from './selectors';
-import type { CompletionResult } from '../domain/ventilationSession';
+import type { CompletionResult } from '../domain/sessions/ventilationSession';
 import { completeSession } from '../services/completeSession';
 import { discardSession, extendSession, startSession, stopSession } from '../services/sessions';
 

@@ -1,8 +1,8 @@
 import type { ActionContext } from './appState';
 import { refreshSmartHome, startHistoryImport } from './refreshSources';
 import { commitChange, logRejection, reloadState } from './reloadState';
-import type { HubCredentials } from '../domain/sensor';
-import type { SensorPair, SyncResult } from '../domain/smartHomeState';
+import type { HubCredentials } from '../domain/smartHome/sensor';
+import type { SensorPair, SyncResult } from '../domain/smartHome/smartHomeState';
 import { watchSensors } from '../services/sensorValues';
 import {
   connectSmartHome,

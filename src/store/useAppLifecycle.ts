@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useActions, useAppState } from './StoreProvider';
-import { listLinkedAccessoryIds } from '../domain/smartHomeState';
+import { listLinkedAccessoryIds } from '../domain/smartHome/smartHomeState';
 import { MINUTE_MS } from '../domain/time';
 
 /** Keeps the store current while the app is in the foreground. */

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { HubCredentials } from '../../domain/sensor';
+import type { HubCredentials } from '../../domain/smartHome/sensor';
 import type { CredentialStore } from '../credentialStore';
 
 const CREDENTIALS_KEY = 'hubCredentials';

@@ -1,4 +1,4 @@
-import type { SmartHomeAccess } from '../../domain/sensor';
+import type { SmartHomeAccess } from '../../domain/smartHome/sensor';
 import { SmartHomeAccessError } from '../smartHome';
 
 export function isAccessError(error: unknown, access: SmartHomeAccess): boolean {

@@ -1,6 +1,6 @@
 import { isWeatherEntity, listCharacteristics, type EntityState } from './entities';
 import type { HubConnection } from './hubConnection';
-import type { Accessory, SensorValue } from '../../domain/sensor';
+import type { Accessory, SensorValue } from '../../domain/smartHome/sensor';
 import type { Clock } from '../clock';
 
 /** The keys abbreviate entity id, area id, device id, entity category and hidden by. */

@@ -3,7 +3,7 @@ import { isLocalUrl, listHubOrigins } from './address';
 import { waitForDelay, waitForReply } from './cancellation';
 import { CONNECT_TIMEOUT_MS } from './hubConnection';
 import { openSocket } from './socket';
-import type { HubCredentials } from '../../domain/sensor';
+import type { HubCredentials } from '../../domain/smartHome/sensor';
 import { SECOND_MS } from '../../domain/time';
 import { SmartHomeAccessError } from '../smartHome';
 

@@ -1,6 +1,6 @@
 import { getUnitConverter } from './units';
 import { parseDecimal } from '../../domain/numbers';
-import type { Characteristic, SensorValue } from '../../domain/sensor';
+import type { Characteristic, SensorValue } from '../../domain/smartHome/sensor';
 import type { Timestamp } from '../../domain/time';
 
 export interface EntityState {

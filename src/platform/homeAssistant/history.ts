@@ -1,6 +1,6 @@
 import { isWeatherEntity, listEntityValues, type EntityState } from './entities';
 import type { HubConnection } from './hubConnection';
-import type { SensorValue } from '../../domain/sensor';
+import type { SensorValue } from '../../domain/smartHome/sensor';
 import { MINUTE_MS, SECOND_MS, type Timestamp } from '../../domain/time';
 
 const HISTORY_TIMEOUT_MS = 10 * SECOND_MS;

@@ -3,7 +3,7 @@ import { verifyCredentials } from './credentials';
 import { fetchHistory } from './history';
 import { openHubConnection, type HubConnection } from './hubConnection';
 import { createSubscriptions } from './subscriptions';
-import type { HubCredentials, SmartHomeAccess } from '../../domain/sensor';
+import type { HubCredentials, SmartHomeAccess } from '../../domain/smartHome/sensor';
 import type { Clock } from '../clock';
 import type { CredentialStore } from '../credentialStore';
 import { SmartHomeAccessError, type SmartHome } from '../smartHome';

@@ -2,7 +2,7 @@ import { REQUEST_TIMEOUT_MS } from './hubConnection';
 import { HEARTBEAT_INTERVAL_MS, RECONNECT_DELAY_MS } from './subscriptions';
 import { NOW } from '../../../test/builders';
 import { createHubFixture, waitUntil } from '../../../test/homeAssistantFixture';
-import type { SensorValue } from '../../domain/sensor';
+import type { SensorValue } from '../../domain/smartHome/sensor';
 import { HOUR_MS } from '../../domain/time';
 import type { SmartHome } from '../smartHome';
 

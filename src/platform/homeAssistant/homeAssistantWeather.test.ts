@@ -2,7 +2,7 @@ import { FORECAST_TIMEOUT_MS } from './forecastCache';
 import { NOW } from '../../../test/builders';
 import { buildWeatherEntity, type HubEntity } from '../../../test/homeAssistantBuilders';
 import { createHubFixture, waitUntil } from '../../../test/homeAssistantFixture';
-import type { Accessory, SensorValue } from '../../domain/sensor';
+import type { Accessory, SensorValue } from '../../domain/smartHome/sensor';
 import { HOUR_MS } from '../../domain/time';
 
 function buildForecastHour(offsetHours: number, precipitation: number) {

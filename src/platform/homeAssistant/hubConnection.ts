@@ -10,7 +10,7 @@ import { waitForReply } from './cancellation';
 import { listEntityValues, type EntityState } from './entities';
 import { createForecastCache } from './forecastCache';
 import { openSocket } from './socket';
-import type { HubCredentials, SensorValue } from '../../domain/sensor';
+import type { HubCredentials, SensorValue } from '../../domain/smartHome/sensor';
 import { SECOND_MS, type Timestamp } from '../../domain/time';
 import { SmartHomeAccessError } from '../smartHome';
 

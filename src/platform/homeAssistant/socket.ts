@@ -7,7 +7,7 @@ import {
 } from 'home-assistant-js-websocket';
 
 import { canSendToken } from './address';
-import type { HubCredentials } from '../../domain/sensor';
+import type { HubCredentials } from '../../domain/smartHome/sensor';
 import { SmartHomeAccessError } from '../smartHome';
 
 type AuthMessage =

@@ -1,6 +1,6 @@
 import { isAccessError } from './accessError';
 import type { HubConnection, HubListener } from './hubConnection';
-import type { SensorValue } from '../../domain/sensor';
+import type { SensorValue } from '../../domain/smartHome/sensor';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Clock } from '../clock';
 import type { SmartHome } from '../smartHome';

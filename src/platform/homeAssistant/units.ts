@@ -1,5 +1,5 @@
 import { ZERO_CELSIUS_K } from '../../domain/psychrometrics';
-import type { Characteristic } from '../../domain/sensor';
+import type { Characteristic } from '../../domain/smartHome/sensor';
 import { convertToCelsius } from '../../domain/temperature';
 
 type UnitConverter = (value: number) => number;

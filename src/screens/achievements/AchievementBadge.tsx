@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { Medal } from '../../components/Medal';
-import type { Achievement, AchievementId } from '../../domain/achievement';
+import type { Achievement, AchievementId } from '../../domain/sessions/achievement';
 
 interface AchievementBadgeProps {
   achievement: Achievement;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { getCompletedFraction, type Achievement } from '../../domain/achievement';
+import { getCompletedFraction, type Achievement } from '../../domain/sessions/achievement';
 
 interface AchievementProgressProps {
   achievement: Achievement;

@@ -9,7 +9,7 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { getCompletedFraction, type Achievement } from '../../domain/achievement';
+import { getCompletedFraction, type Achievement } from '../../domain/sessions/achievement';
 import { getAchievementText } from '../../i18n/achievementText';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useLayout } from '../../theme/useLayout';

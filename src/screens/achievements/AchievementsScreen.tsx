@@ -14,8 +14,8 @@ import {
   listAchievements,
   type Achievement,
   type SessionStatistics,
-} from '../../domain/achievement';
-import { calculateStreak, listRecentDays } from '../../domain/streak';
+} from '../../domain/sessions/achievement';
+import { calculateStreak, listRecentDays } from '../../domain/sessions/streak';
 import { useActions, useAppState } from '../../store/StoreProvider';
 import { useQuery } from '../../store/useQuery';
 

@@ -7,7 +7,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { Streak, StreakDay } from '../../domain/streak';
+import type { Streak, StreakDay } from '../../domain/sessions/streak';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';

@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { findCursorIndex, getPointX, type TimeScale } from './chartScale';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { ChartPoint, ChartSeries } from '../../domain/chartSeries';
+import type { ChartPoint, ChartSeries } from '../../domain/history/chartSeries';
 import type { Timestamp } from '../../domain/time';
 import { joinCaptionParts } from '../../i18n/formatter';
 import { useFormatter } from '../../store/LocalizationProvider';

@@ -8,7 +8,7 @@ import { createTimeScale, createValueScale } from './chartScale';
 import { SeriesChart } from './SeriesChart';
 import { TimeAxis } from './TimeAxis';
 import { Stack } from '../../components/Stack';
-import type { ChartSeries, SeriesSummary } from '../../domain/chartSeries';
+import type { ChartSeries, SeriesSummary } from '../../domain/history/chartSeries';
 import type { NumberRange } from '../../domain/numbers';
 import { convertFromCelsius, convertRangeFromCelsius } from '../../domain/temperature';
 import { MINUS_SIGN } from '../../i18n/numberFormatter';

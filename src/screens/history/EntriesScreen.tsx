@@ -6,7 +6,7 @@ import { EntryList } from './EntryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackHeader } from '../../components/StackHeader';
-import { ENTRY_FILTERS, type EntryFilter } from '../../domain/historyEntry';
+import { ENTRY_FILTERS, type EntryFilter } from '../../domain/history/historyEntry';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRoom } from '../../store/selectors';
 import { useAppState } from '../../store/StoreProvider';

@@ -14,7 +14,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconDisc } from '../../components/IconDisc';
 import { LoadErrorBanner } from '../../components/LoadErrorBanner';
 import { Section } from '../../components/Section';
-import type { EntryFilter, HistoryEntry } from '../../domain/historyEntry';
+import type { EntryFilter, HistoryEntry } from '../../domain/history/historyEntry';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
 import { SPACING } from '../../theme/metrics';

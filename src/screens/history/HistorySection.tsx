@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { CHART_RANGES, type ChartRange } from '../../domain/chartSeries';
+import { CHART_RANGES, type ChartRange } from '../../domain/history/chartSeries';
 import { getTargetRhRange, type Room } from '../../domain/room';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions } from '../../store/StoreProvider';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart, type lineDataItem as LineDataItem } from 'react-native-gifted-charts';
 
 import { PLOT_PADDING, VALUE_AXIS_WIDTH, type TimeScale, type ValueScale } from './chartScale';
-import type { ChartPoint, ChartSeries } from '../../domain/chartSeries';
+import type { ChartPoint, ChartSeries } from '../../domain/history/chartSeries';
 import type { Climate } from '../../domain/psychrometrics';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';

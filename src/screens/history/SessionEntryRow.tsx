@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
-import type { HistoryEntry } from '../../domain/historyEntry';
+import type { HistoryEntry } from '../../domain/history/historyEntry';
 import { MINUTE_MS } from '../../domain/time';
 import { joinCaptionParts } from '../../i18n/formatter';
 import { formatMinutes } from '../../i18n/timeFormatter';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPointX, type TimeScale } from './chartScale';
 import { Icon } from '../../components/Icon';
-import type { ChartSeries } from '../../domain/chartSeries';
+import type { ChartSeries } from '../../domain/history/chartSeries';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPointX, type TimeScale } from './chartScale';
 import { Text } from '../../components/Text';
-import type { ChartRange, ChartSeries } from '../../domain/chartSeries';
+import type { ChartRange, ChartSeries } from '../../domain/history/chartSeries';
 import { useFormatter } from '../../store/LocalizationProvider';
 
 interface TimeAxisProps {

@@ -7,7 +7,7 @@ import {
   PLOT_PADDING,
   VALUE_AXIS_WIDTH,
 } from './chartScale';
-import type { ChartPoint } from '../../domain/chartSeries';
+import type { ChartPoint } from '../../domain/history/chartSeries';
 
 describe('createValueScale', () => {
   it.each([

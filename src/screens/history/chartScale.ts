@@ -1,4 +1,4 @@
-import type { ChartPoint } from '../../domain/chartSeries';
+import type { ChartPoint } from '../../domain/history/chartSeries';
 import { clampToRange, type NumberRange } from '../../domain/numbers';
 
 export interface ValueScale extends NumberRange {

@@ -1,6 +1,6 @@
 import { useEffect, useReducer, useState } from 'react';
 
-import type { EntryFilter, EntryPage, HistoryEntry } from '../../domain/historyEntry';
+import type { EntryFilter, EntryPage, HistoryEntry } from '../../domain/history/historyEntry';
 import type { Reading } from '../../domain/reading';
 import type { Timestamp } from '../../domain/time';
 import { useActions } from '../../store/StoreProvider';

@@ -8,7 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { MoldRisk, MoldRiskLevel } from '../../domain/moldRisk';
+import type { MoldRisk, MoldRiskLevel } from '../../domain/insights/moldRisk';
 import { useFormatter } from '../../store/LocalizationProvider';
 import type { Tone } from '../../theme/colors';
 

@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { CRITICAL_SURFACE_RH } from '../../domain/moldRisk';
+import { CRITICAL_SURFACE_RH } from '../../domain/insights/moldRisk';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../store/LocalizationProvider';
 

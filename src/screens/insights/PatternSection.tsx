@@ -5,14 +5,14 @@ import { ListRow } from '../../components/ListRow';
 import { QueryResult } from '../../components/QueryResult';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { MIN_RATE_SAMPLE_COUNT, type AirChangeRate } from '../../domain/airChangeRate';
+import { MIN_RATE_SAMPLE_COUNT, type AirChangeRate } from '../../domain/insights/airChangeRate';
 import {
   MIN_PEAK_DAY_COUNT,
   PEAK_PERIOD_DAYS,
   type PeakHumidity,
-} from '../../domain/peakHumidityHour';
-import type { RoomInsights } from '../../domain/roomInsights';
-import { calculateHalfExchangeMin } from '../../domain/ventilationEffect';
+} from '../../domain/insights/peakHumidityHour';
+import type { RoomInsights } from '../../domain/insights/roomInsights';
+import { calculateHalfExchangeMin } from '../../domain/insights/ventilationEffect';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { useFormatter } from '../../store/LocalizationProvider';
 import type { Query } from '../../store/useQuery';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ButtonRow } from '../../components/ButtonRow';
 import { RowGroup } from '../../components/RowGroup';
-import { getCountryName, searchCities, type City } from '../../domain/citySearch';
+import { getCountryName, searchCities, type City } from '../../domain/cities/citySearch';
 import { joinCaptionParts } from '../../i18n/formatter';
 
 interface CityResultsProps {

@@ -51,7 +51,7 @@ export function OnboardingPage({
 }: OnboardingPageProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const insets = useSafeAreaInsets();
   const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const freeHeight = safeHeight - PAGE_CHROME_HEIGHT - (result ? RESULT_HEIGHT : 0);
@@ -70,7 +70,7 @@ export function OnboardingPage({
         )}
       </Stack>
       <ScreenContent>
-        <Illustration size={clampToRange(freeHeight, ILLUSTRATION_SIZE_RANGE)} />
+        {!hasLargeText && <Illustration size={clampToRange(freeHeight, ILLUSTRATION_SIZE_RANGE)} />}
         <CenteredMessage titleVariant={isNarrow ? 'titleLarge' : 'headline'} {...texts} />
         {result}
       </ScreenContent>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroStatistics } from '../../components/HeroStatistics';
-import type { AssessedRoom } from '../../domain/assessment';
-import { calculateVentilationEffect } from '../../domain/ventilationEffect';
+import { calculateVentilationEffect } from '../../domain/insights/ventilationEffect';
+import type { AssessedRoom } from '../../domain/recommendations/assessment';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import type { Room } from '../../domain/room';
-import { findLinkSuggestion } from '../../domain/smartHomeState';
+import { findLinkSuggestion } from '../../domain/smartHome/smartHomeState';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreProvider';
 import { useTask } from '../../store/useTask';

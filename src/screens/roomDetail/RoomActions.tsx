@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Grid } from '../../components/Grid';
 import { needsReadingAfterSession, type RoomState } from '../../domain/homeState';
-import { getActiveSnoozeEnd } from '../../domain/recommendation';
+import { getActiveSnoozeEnd } from '../../domain/recommendations/recommendation';
 import { useActions, useAppState } from '../../store/StoreProvider';
 import { useTask } from '../../store/useTask';
 import { useLayout } from '../../theme/useLayout';

@@ -5,7 +5,7 @@ import { SessionLengthSheet } from './SessionLengthSheet';
 import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { Stack } from '../../components/Stack';
-import type { AssessedRoom } from '../../domain/assessment';
+import type { AssessedRoom } from '../../domain/recommendations/assessment';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions } from '../../store/StoreProvider';

@@ -8,7 +8,10 @@ import { Sheet } from '../../components/Sheet';
 import { Slider } from '../../components/Slider';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { COMPLETION_THRESHOLD_MIN, PLANNED_MIN_RANGE } from '../../domain/ventilationSession';
+import {
+  COMPLETION_THRESHOLD_MIN,
+  PLANNED_MIN_RANGE,
+} from '../../domain/sessions/ventilationSession';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { ShortSessionBanner } from '../timer/ShortSessionBanner';
 

@@ -6,7 +6,7 @@ import type { RoomFormSectionProps } from './useRoomForm';
 import { ButtonRow } from '../../components/ButtonRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { SensorPair } from '../../domain/smartHomeState';
+import type { SensorPair } from '../../domain/smartHome/smartHomeState';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreProvider';
 import { SensorPairPicker } from '../smartHome/SensorPairPicker';

@@ -9,8 +9,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SliderRow } from '../../components/SliderRow';
 import { SwitchRow } from '../../components/SwitchRow';
+import { HEATING_SEASON_REDUCTION_MIN } from '../../domain/recommendations/sessionLength';
 import { DEFAULT_SESSION_MIN_RANGE } from '../../domain/room';
-import { HEATING_SEASON_REDUCTION_MIN } from '../../domain/sessionLength';
 import { formatMinutes } from '../../i18n/timeFormatter';
 
 export function VentilationSection({ control }: RoomFormSectionProps): ReactNode {

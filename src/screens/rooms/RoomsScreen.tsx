@@ -12,7 +12,7 @@ import { WindowIllustration } from '../../components/illustrations/WindowIllustr
 import { useNativeControls } from '../../components/NativeControlsContext';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { sortRoomsByUrgency } from '../../domain/assessment';
+import { sortRoomsByUrgency } from '../../domain/recommendations/assessment';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreProvider';
 import { useQuery } from '../../store/useQuery';

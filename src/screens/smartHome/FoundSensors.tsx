@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { guessRoomType } from '../../domain/guessRoomType';
-import { listHomeRooms } from '../../domain/homeRoom';
-import type { SensorLink } from '../../domain/smartHomeState';
+import { listHomeRooms } from '../../domain/smartHome/homeRoom';
+import type { SensorLink } from '../../domain/smartHome/smartHomeState';
 import { useAppState } from '../../store/StoreProvider';
 import { ROOM_TYPE_ICONS } from '../rooms/roomTypeIcons';
 

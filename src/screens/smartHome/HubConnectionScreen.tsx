@@ -47,10 +47,14 @@ export function HubConnectionScreen(): ReactNode {
       <StackHeader title={t('hub.title')} />
       <ScreenContent>
         <Stack gap="gutter">
-          <Stack isRow>
-            <IconTile isLarge icon="home-assistant" />
-            <Text color="textSecondary">{t('hub.message')}</Text>
-          </Stack>
+          {failure ? (
+            <SyncFailureBanner status={failure} />
+          ) : (
+            <Stack isRow>
+              <IconTile isLarge icon="home-assistant" />
+              <Text color="textSecondary">{t('hub.message')}</Text>
+            </Stack>
+          )}
           <FormTextField
             {...VERBATIM_INPUT}
             control={control}
@@ -76,7 +80,6 @@ export function HubConnectionScreen(): ReactNode {
         </Stack>
       </ScreenContent>
       <ScreenFooter>
-        {failure && <SyncFailureBanner status={failure} />}
         <Button
           label={t(isConnecting ? 'hub.connecting' : 'hub.connect')}
           isBusy={isConnecting}

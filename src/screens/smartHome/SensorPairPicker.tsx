@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { SensorPickerRow } from './SensorPickerRow';
 import { RowGroup } from '../../components/RowGroup';
-import type { SensorPlacement } from '../../domain/sensor';
-import type { SensorPair } from '../../domain/smartHomeState';
+import type { SensorPlacement } from '../../domain/smartHome/sensor';
+import type { SensorPair } from '../../domain/smartHome/smartHomeState';
 
 interface SensorPairPickerProps {
   placement: SensorPlacement;

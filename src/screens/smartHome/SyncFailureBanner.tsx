@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import type { LabeledAction } from '../../components/TextButton';
-import type { SyncFailure } from '../../domain/smartHomeState';
+import type { SyncFailure } from '../../domain/smartHome/smartHomeState';
 import { getSyncText } from '../../i18n/syncText';
 import { useAppState } from '../../store/StoreProvider';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { HubCredentials } from '../../domain/sensor';
-import type { SyncFailure } from '../../domain/smartHomeState';
+import type { HubCredentials } from '../../domain/smartHome/sensor';
+import type { SyncFailure } from '../../domain/smartHome/smartHomeState';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions, useAppState } from '../../store/StoreProvider';
 import { useTask } from '../../store/useTask';

@@ -5,12 +5,12 @@ import { HintCard } from './HintCard';
 import { ShortSessionBanner } from './ShortSessionBanner';
 import { CenteredMessage } from '../../components/CenteredMessage';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { calculateStreak } from '../../domain/streak';
+import { calculateStreak } from '../../domain/sessions/streak';
 import {
   getPlannedEnd,
   meetsCompletionThreshold,
   type VentilationSession,
-} from '../../domain/ventilationSession';
+} from '../../domain/sessions/ventilationSession';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useActions, useAppState } from '../../store/StoreProvider';
 import { useQuery } from '../../store/useQuery';

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useCountdown } from './useCountdown';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import type { VentilationSession } from '../../domain/ventilationSession';
+import type { VentilationSession } from '../../domain/sessions/ventilationSession';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';

@@ -9,7 +9,7 @@ import {
   COMPLETION_THRESHOLD_MIN,
   getPlannedEnd,
   type VentilationSession,
-} from '../../domain/ventilationSession';
+} from '../../domain/sessions/ventilationSession';
 import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
 

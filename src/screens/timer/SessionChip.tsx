@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCountdown, useIsAwaitingConfirmation } from './useCountdown';
 import { Chip } from '../../components/Chip';
-import type { VentilationSession } from '../../domain/ventilationSession';
+import type { VentilationSession } from '../../domain/sessions/ventilationSession';
 
 interface SessionChipProps {
   session: VentilationSession;

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { getPlannedEnd, type VentilationSession } from '../../domain/ventilationSession';
+import { getPlannedEnd, type VentilationSession } from '../../domain/sessions/ventilationSession';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../store/LocalizationProvider';
 

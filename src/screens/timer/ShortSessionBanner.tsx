@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { COMPLETION_THRESHOLD_MIN } from '../../domain/ventilationSession';
+import { COMPLETION_THRESHOLD_MIN } from '../../domain/sessions/ventilationSession';
 import { formatMinutes } from '../../i18n/timeFormatter';
 
 export function ShortSessionBanner(): ReactNode {

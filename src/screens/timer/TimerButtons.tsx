@@ -11,7 +11,7 @@ import {
   PLANNED_MIN_RANGE,
   SESSION_EXTENSION_MIN,
   type VentilationSession,
-} from '../../domain/ventilationSession';
+} from '../../domain/sessions/ventilationSession';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { useActions } from '../../store/StoreProvider';
 import { useTask } from '../../store/useTask';

@@ -11,7 +11,7 @@ import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { StackHeader } from '../../components/StackHeader';
 import type { Room } from '../../domain/room';
-import type { VentilationSession } from '../../domain/ventilationSession';
+import type { VentilationSession } from '../../domain/sessions/ventilationSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRouteEntity } from '../../navigation/useRouteEntity';
 import { selectRoom } from '../../store/selectors';

@@ -1,9 +1,9 @@
-import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import {
   getRemainingMs,
   isAwaitingConfirmation,
   type VentilationSession,
-} from '../../domain/ventilationSession';
+} from '../../domain/sessions/ventilationSession';
+import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { formatCountdown } from '../../i18n/timeFormatter';
 import { useClockValue } from '../../store/useClockValue';
 
