@@ -1,4 +1,5 @@
 import type {
+  AccessFailure,
   Accessory,
   HubCredentials,
   SensorValue,
@@ -8,9 +9,9 @@ import type { Timestamp } from '../domain/time';
 
 /** The rejection of a `SmartHome` request. `access` is the cause that the user is shown. */
 export class SmartHomeAccessError extends Error {
-  readonly access: SmartHomeAccess;
+  readonly access: AccessFailure;
 
-  constructor(access: SmartHomeAccess) {
+  constructor(access: AccessFailure) {
     super(`access must be granted, got ${access}`);
     this.name = 'SmartHomeAccessError';
     this.access = access;
@@ -21,9 +22,9 @@ export class SmartHomeAccessError extends Error {
 export interface SmartHome {
   /** Whether `requestAccess` needs the address and token of a hub. */
   readonly requiresCredentials: boolean;
-  /** Access that is granted persists across launches, until `revokeAccess`. */
+  /** Granted access persists until `revokeAccess`. Any other result leaves earlier access intact. */
   requestAccess(credentials?: HubCredentials): Promise<SmartHomeAccess>;
-  /** Closes the connection and deletes the stored credentials. */
+  /** Deletes the stored credentials, then closes the connection. A failure leaves it open. */
   revokeAccess(): Promise<void>;
   /** The address of the hub for display, or null when none is stored. */
   getHubAddress(): Promise<string | null>;

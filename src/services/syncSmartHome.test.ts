@@ -59,6 +59,15 @@ describe('syncSmartHome', () => {
     expect(await listSensorReadings(dependencies, 'Bedroom')).toMatchObject([{ takenAt: NOW }]);
   });
 
+  it('clears the link to a removed accessory that editRoom stored again', async () => {
+    const { id, humSensorId } = await getRoomByName(dependencies, 'Bedroom');
+    dependencies.smartHome.removeAccessory('bedroom-humidity');
+    await syncSmartHome(dependencies);
+    await editRoom(dependencies, id, { humSensorId });
+    await syncSmartHome(dependencies);
+    expect(await getRoomByName(dependencies, 'Bedroom')).toMatchObject({ humSensorId: null });
+  });
+
   it('returns noSensors and stays connected when every accessory is removed', async () => {
     dependencies.smartHome.accessories = [];
     expect(await syncSmartHome(dependencies)).toEqual({ status: 'noSensors' });

@@ -48,9 +48,7 @@ export async function requestListing({ smartHome, logger }: Dependencies): Promi
 }
 
 export function getSyncFailure(error: unknown): SyncFailure {
-  if (error instanceof SmartHomeAccessError && error.access !== 'granted') {
-    return { status: error.access };
-  }
+  if (error instanceof SmartHomeAccessError) return { status: error.access };
   return { status: error instanceof TimeoutError ? 'timeout' : 'unreachable' };
 }
 

@@ -36,8 +36,10 @@ export interface HubCredentials {
   token: string;
 }
 
-export type SmartHomeAccess =
-  'granted' | 'denied' | 'invalidAddress' | 'insecureAddress' | 'unreachable' | 'timeout';
+export type AccessFailure =
+  'denied' | 'invalidAddress' | 'insecureAddress' | 'unreachable' | 'timeout' | 'noSensors';
+
+export type SmartHomeAccess = 'granted' | AccessFailure;
 
 /** Hygrometers read slightly above 100 % in saturated air. */
 const MAX_SENSOR_RH = 105;

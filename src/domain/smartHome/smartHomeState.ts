@@ -1,6 +1,6 @@
 import { findHomeRoom, listHomeRooms } from './homeRoom';
 import { hasLinkedSensor, type Room } from '../room';
-import type { Accessory, SmartHomeAccess } from './sensor';
+import type { AccessFailure, Accessory } from './sensor';
 import { findUnambiguousPair, listPairAccessoryIds } from './sensorPair';
 import type { Timestamp } from '../time';
 
@@ -40,7 +40,7 @@ export interface SyncSummary {
 }
 
 export interface SyncFailure {
-  status: 'noSensors' | Exclude<SmartHomeAccess, 'granted'>;
+  status: AccessFailure;
 }
 
 export type SyncResult = { status: 'synced'; summary: SyncSummary } | SyncFailure;

@@ -25,7 +25,11 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
   return applyAbortSignal(delay, signal).finally(() => clearTimeout(timer));
 }
 
-function applyAbortSignal<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+/** Rejects with `SmartHomeAccessError` when `signal` aborts before `promise` settles. */
+export function applyAbortSignal<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
     const handleAbort = (): void => reject(new SmartHomeAccessError('unreachable'));
     if (signal.aborted) handleAbort();

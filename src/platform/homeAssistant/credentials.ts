@@ -1,18 +1,20 @@
 import { isAccessError } from './accessError';
+import { fetchAccessories } from './accessories';
 import { isLocalUrl, listHubOrigins } from './address';
-import { waitForDelay, waitForReply } from './cancellation';
-import { CONNECT_TIMEOUT_MS } from './hubConnection';
-import { openSocket } from './socket';
+import { applyAbortSignal, waitForDelay } from './cancellation';
+import { openHubConnection } from './hubConnection';
 import type { HubCredentials } from '../../domain/smartHome/sensor';
 import { SECOND_MS } from '../../domain/time';
+import type { Clock } from '../clock';
 import { SmartHomeAccessError } from '../smartHome';
 
 /** On iOS the first local connection can fail while the local network prompt is open. */
 export const LOCAL_RETRY_DELAY_MS = 3 * SECOND_MS;
 
-/** Returns the normalized credentials that the hub accepts, or rejects with the cause. */
+/** Returns the normalized credentials with which the hub lists sensors, or rejects with the cause. */
 export async function verifyCredentials(
   typedCredentials: HubCredentials,
+  clock: Clock,
   signal: AbortSignal,
 ): Promise<HubCredentials> {
   const origins = listHubOrigins(typedCredentials.address);
@@ -21,37 +23,44 @@ export async function verifyCredentials(
   if (!token) throw new SmartHomeAccessError('denied');
   const candidates = origins.map((address) => ({ address, token }));
   try {
-    return await findAcceptedCandidate(candidates, signal);
+    return await findAcceptedCandidate(candidates, clock, signal);
   } catch (error) {
     if (!isAccessError(error, 'unreachable') || !origins.some(isLocalUrl)) throw error;
     await waitForDelay(LOCAL_RETRY_DELAY_MS, signal);
-    return findAcceptedCandidate(candidates, signal);
+    return findAcceptedCandidate(candidates, clock, signal);
   }
 }
 
 /** When no candidate answers, rejects with the error of the first, which is the most likely. */
 async function findAcceptedCandidate(
   candidates: HubCredentials[],
+  clock: Clock,
   signal: AbortSignal,
 ): Promise<HubCredentials> {
   let firstError: unknown;
   for (const candidate of candidates) {
     try {
-      await probeHub(candidate, signal);
+      await probeHub(candidate, clock, signal);
       return candidate;
     } catch (error) {
-      if (isAccessError(error, 'denied')) throw error;
+      if (isAccessError(error, 'denied') || isAccessError(error, 'noSensors')) throw error;
       firstError ??= error;
     }
   }
   throw firstError;
 }
 
-async function probeHub(credentials: HubCredentials, signal: AbortSignal): Promise<void> {
+async function probeHub(
+  credentials: HubCredentials,
+  clock: Clock,
+  signal: AbortSignal,
+): Promise<void> {
   if (signal.aborted) throw new SmartHomeAccessError('unreachable');
   const controller = new AbortController();
   try {
-    await waitForReply(openSocket(credentials, controller.signal), CONNECT_TIMEOUT_MS, signal);
+    const hub = await applyAbortSignal(openHubConnection(credentials, controller), signal);
+    const accessories = await applyAbortSignal(fetchAccessories(hub, clock), signal);
+    if (accessories.length === 0) throw new SmartHomeAccessError('noSensors');
   } finally {
     controller.abort();
   }

@@ -42,34 +42,32 @@ export function createHomeAssistant(credentialStore: CredentialStore, clock: Clo
     return credentials;
   }
 
-  /** The stored credentials and their connection stay until the hub accepts the new ones. */
-  async function replaceCredentials(typedCredentials: HubCredentials): Promise<void> {
+  /** Never falls back to stored credentials, because iOS keeps those of an earlier installation. */
+  async function requestAccess(typedCredentials?: HubCredentials): Promise<SmartHomeAccess> {
+    if (!typedCredentials) return 'denied';
     const controller = new AbortController();
     accessControllers.add(controller);
     try {
-      const credentials = await verifyCredentials(typedCredentials, controller.signal);
+      const credentials = await verifyCredentials(typedCredentials, clock, controller.signal);
       await credentialStore.saveCredentials(credentials);
+    } catch (error) {
+      if (error instanceof SmartHomeAccessError) return error.access;
+      throw error;
     } finally {
       accessControllers.delete(controller);
     }
     sharedConnection?.controller.abort();
     subscriptions.refreshValues();
+    return 'granted';
   }
 
-  async function requestAccess(typedCredentials?: HubCredentials): Promise<SmartHomeAccess> {
-    try {
-      if (typedCredentials) await replaceCredentials(typedCredentials);
-      else await (await getConnection()).sendRequest({ type: 'ping' });
-      return 'granted';
-    } catch (error) {
-      if (error instanceof SmartHomeAccessError) return error.access;
-      throw error;
-    }
+  function abortAccessRequests(): void {
+    accessControllers.forEach((controller) => controller.abort());
   }
 
   function closeConnection(): void {
     subscriptions.clearSubscriptions();
-    accessControllers.forEach((controller) => controller.abort());
+    abortAccessRequests();
     sharedConnection?.controller.abort();
   }
 
@@ -77,10 +75,10 @@ export function createHomeAssistant(credentialStore: CredentialStore, clock: Clo
     requiresCredentials: true,
     requestAccess,
     revokeAccess: async () => {
-      closeConnection();
+      // A pending request would otherwise store its credentials during the deletion.
+      abortAccessRequests();
       await credentialStore.deleteCredentials();
-      // A call during the deletion may have connected with the old credentials.
-      sharedConnection?.controller.abort();
+      closeConnection();
     },
     getHubAddress: async () => (await credentialStore.loadCredentials())?.address ?? null,
     listAccessories: async () => fetchAccessories(await getConnection(), clock),

@@ -90,6 +90,15 @@ describe('subscribe', () => {
     expect(values).toHaveLength(1);
   });
 
+  it('reports a change after revokeAccess failed to delete the credentials', async () => {
+    const { smartHome, server, credentialStore, values } = await createSubscribedFixture();
+    jest.spyOn(credentialStore, 'deleteCredentials').mockRejectedValueOnce(new Error('Keychain'));
+    await expect(smartHome.revokeAccess()).rejects.toThrow('Keychain');
+    server.setState('sensor.temperature', '18');
+    await waitUntil(() => values.length > 1);
+    expect(values).toMatchObject([{ value: 21 }, { value: 18 }]);
+  });
+
   describe('with a revoked token', () => {
     async function createRevokedFixture() {
       const fixture = await createSubscribedFixture();
