@@ -15,8 +15,9 @@ async function runReplay(): Promise<void> {
     allowPositionals: true,
   });
   const [filePath] = positionals;
-  if (!filePath || positionals.length > 1)
+  if (!filePath || positionals.length > 1) {
     throw new Error('Usage: npm run replay -- FILE.csv [--json]');
+  }
 
   // npm runs scripts in the project root, and passes the caller's directory as INIT_CWD.
   const csvText = readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath), 'utf8');

@@ -17,8 +17,9 @@ export function migrateSchema(
     const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
     const storedVersion = row?.user_version ?? 0;
     if (storedVersion === migrations.length) return;
-    if (storedVersion > migrations.length)
+    if (storedVersion > migrations.length) {
       throw new NewerSchemaError(storedVersion, migrations.length);
+    }
 
     for (const migration of migrations.slice(storedVersion)) {
       await connection.execAsync(migration);

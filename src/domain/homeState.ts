@@ -35,7 +35,8 @@ export function needsReadingAfterSession(
   { room, latestReading, lastSessionEndedAt: endedAt }: RoomState,
   now: Timestamp,
 ): boolean {
-  if (hasLinkedSensor(room) || endedAt === null || now - endedAt > READING_INVITATION_MS)
+  if (hasLinkedSensor(room) || endedAt === null || now - endedAt > READING_INVITATION_MS) {
     return false;
+  }
   return latestReading === null || latestReading.takenAt < endedAt;
 }

@@ -3,7 +3,7 @@ export type NotificationKind = 'recommendation' | 'timer';
 /** A room has at most one notification of each kind, so a newer one replaces the older. */
 export type NotificationId = `${NotificationKind}:${string}`;
 
-export interface NotificationTarget {
+interface NotificationTarget {
   kind: NotificationKind;
   roomId: string;
 }

@@ -5,7 +5,7 @@ import { HOUR_MS, type Timestamp } from './time';
 
 /** In order of precedence. */
 export const OUTDOOR_SOURCES = ['manual', 'sensor', 'weather'] as const;
-export type OutdoorSource = (typeof OUTDOOR_SOURCES)[number];
+type OutdoorSource = (typeof OUTDOOR_SOURCES)[number];
 
 /** A field is null when the source does not report it. */
 export interface OutdoorSnapshot extends Climate {

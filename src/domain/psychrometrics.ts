@@ -18,7 +18,7 @@ export function calculateVaporPressureHpa({ tempC, rh }: Climate): number {
   return (rh / 100) * calculateSaturationPressureHpa(tempC);
 }
 
-/** Water vapour density in g/m³, from the ideal gas law. */
+/** Water vapor density in g/m³, from the ideal gas law. */
 export function calculateAbsoluteHumidity(climate: Climate): number {
   return (216.7 * calculateVaporPressureHpa(climate)) / (ZERO_CELSIUS_K + climate.tempC);
 }

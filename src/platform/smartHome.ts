@@ -18,6 +18,10 @@ export class SmartHomeAccessError extends Error {
   }
 }
 
+export function isAccessError(error: unknown, access: AccessFailure): boolean {
+  return error instanceof SmartHomeAccessError && error.access === access;
+}
+
 /** Read-only access to the user's sensors. An implementation connects on first use. */
 export interface SmartHome {
   /** Whether `requestAccess` needs the address and token of a hub. */

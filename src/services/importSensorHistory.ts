@@ -40,7 +40,7 @@ export async function importSensorHistory(dependencies: Dependencies): Promise<v
     (await findSmartHomeConfig(connection))?.isConnected ? listSensorTargets(connection) : [],
   );
   const requestSemaphore = new Semaphore(MAX_CONCURRENT_TARGETS);
-  // With one writer, a query of the user interface waits for at most one batch.
+  // With one writer, a query from a screen waits for at most one batch.
   const writeMutex = new Mutex();
   await Promise.all(
     targets.map(async (target) => {
@@ -48,8 +48,9 @@ export async function importSensorHistory(dependencies: Dependencies): Promise<v
         const history = await requestSemaphore.runExclusive(() =>
           requestHistory(dependencies, target),
         );
-        if (history)
+        if (history) {
           await writeMutex.runExclusive(() => storeHistory(dependencies, target, history));
+        }
       } catch (error) {
         logger.logError('importSensorHistory', error);
       }

@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies';
 import { cancelNotification } from './notifications';
+import { cancelTimerAlert } from './timerAlerts';
 import { deleteRoom, getRoom, insertRoom, updateRoom } from '../database/roomRepository';
 import { getNotificationId } from '../domain/notification';
 import type { Room, RoomInput } from '../domain/room';
@@ -34,7 +35,7 @@ export function editRoom(
 export async function removeRoom(dependencies: Dependencies, roomId: string): Promise<void> {
   await dependencies.database.runTransaction((connection) => deleteRoom(connection, roomId));
   await Promise.all([
-    cancelNotification(dependencies, getNotificationId('timer', roomId)),
+    cancelTimerAlert(dependencies, roomId),
     cancelNotification(dependencies, getNotificationId('recommendation', roomId)),
   ]);
 }

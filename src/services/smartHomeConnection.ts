@@ -9,13 +9,14 @@ import {
   upsertSmartHomeConfig,
 } from '../database/smartHomeConfigRepository';
 import type { HubCredentials } from '../domain/smartHome/sensor';
-import { clearUnlistedSensors, EMPTY_SENSOR_PAIR } from '../domain/smartHome/sensorPair';
-import type {
-  SensorPair,
-  SmartHomeConfig,
-  SmartHomeState,
-  SyncFailure,
-  SyncResult,
+import { clearUnlistedSensors } from '../domain/smartHome/sensorPair';
+import {
+  DISCONNECTED_STATE,
+  type SensorPair,
+  type SmartHomeConfig,
+  type SmartHomeState,
+  type SyncFailure,
+  type SyncResult,
 } from '../domain/smartHome/smartHomeState';
 import { SECOND_MS } from '../domain/time';
 import { applyTimeout } from '../platform/timeout';
@@ -24,17 +25,10 @@ import { applyTimeout } from '../platform/timeout';
 const REQUEST_ACCESS_TIMEOUT_MS = 30 * SECOND_MS;
 const REVOKE_ACCESS_TIMEOUT_MS = 5 * SECOND_MS;
 
-const DISCONNECTED_CONFIG: Omit<SmartHomeConfig, 'connectionId'> = {
-  isConnected: false,
-  syncedAt: null,
-  outdoorSensors: EMPTY_SENSOR_PAIR,
-  isOutdoorUserSelected: false,
-};
-
 export function loadSmartHomeState({ database }: Dependencies): Promise<SmartHomeState> {
   return database.runQuery(async (connection) => {
     const { isConnected, syncedAt, outdoorSensors } =
-      (await findSmartHomeConfig(connection)) ?? DISCONNECTED_CONFIG;
+      (await findSmartHomeConfig(connection)) ?? DISCONNECTED_STATE;
     return {
       isConnected,
       syncedAt,
@@ -97,7 +91,8 @@ function getOrCreateConfig({ database, createId }: Dependencies): Promise<SmartH
   return database.runTransaction(async (connection) => {
     const storedConfig = await findSmartHomeConfig(connection);
     if (storedConfig) return storedConfig;
-    const config = { ...DISCONNECTED_CONFIG, connectionId: createId() };
+    const { sensorLinks, ...state } = DISCONNECTED_STATE;
+    const config = { ...state, connectionId: createId(), isOutdoorUserSelected: false };
     await upsertSmartHomeConfig(connection, config);
     return config;
   });
@@ -139,8 +134,9 @@ async function rollBackConnection(dependencies: Dependencies): Promise<void> {
     if ((await database.runQuery(findSmartHomeConfig))?.isConnected) return;
     await revokeSmartHomeAccess(dependencies);
     await database.runTransaction(async (connection) => {
-      if (!(await findSmartHomeConfig(connection))?.isConnected)
+      if (!(await findSmartHomeConfig(connection))?.isConnected) {
         await deleteSmartHomeConfig(connection);
+      }
     });
   } catch (error) {
     logger.logError('rollBackConnection', error);

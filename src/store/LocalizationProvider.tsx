@@ -25,7 +25,8 @@ export function LocalizationProvider({ children }: LocalizationProviderProps): R
 
 export function useFormatter(): Formatter {
   const formatter = useContext(FormatterContext);
-  if (!formatter)
+  if (!formatter) {
     throw new Error('FormatterContext is null: the component is outside LocalizationProvider');
+  }
   return formatter;
 }

@@ -4,8 +4,11 @@ import type { OutdoorSnapshot } from '../domain/outdoor';
 import type { PermissionStatus } from '../domain/permission';
 import type { AssessedRoom } from '../domain/recommendations/assessment';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
-import { EMPTY_SENSOR_PAIR } from '../domain/smartHome/sensorPair';
-import type { SmartHomeState, SyncFailure } from '../domain/smartHome/smartHomeState';
+import {
+  DISCONNECTED_STATE,
+  type SmartHomeState,
+  type SyncFailure,
+} from '../domain/smartHome/smartHomeState';
 import type { Timestamp } from '../domain/time';
 import type { DeviceLocale } from '../platform/deviceLocale';
 import type { Dependencies } from '../services/dependencies';
@@ -49,7 +52,6 @@ export interface AppState {
   toast: Toast | null;
 }
 
-/** What an action works with. */
 export interface ActionContext {
   store: StoreApi<AppState>;
   dependencies: Dependencies;
@@ -75,12 +77,7 @@ export function createAppStore(dependencies: Dependencies): StoreApi<AppState> {
     outdoor: null,
     rooms: [],
     weatherStatus: dependencies.weatherSource ? 'pending' : 'skipped',
-    smartHome: {
-      isConnected: false,
-      syncedAt: null,
-      outdoorSensors: EMPTY_SENSOR_PAIR,
-      sensorLinks: [],
-    },
+    smartHome: DISCONNECTED_STATE,
     syncFailure: null,
     requiresHubCredentials: dependencies.smartHome.requiresCredentials,
     notificationPermission: null,

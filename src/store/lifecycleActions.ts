@@ -66,8 +66,9 @@ async function openApp(context: ActionContext): Promise<void> {
   } catch (error) {
     dependencies.logger.logError('openApp', error);
     // On a return to the foreground, the mounted screens and their unsaved input stay.
-    if (store.getState().openStatus !== 'ready')
+    if (store.getState().openStatus !== 'ready') {
       store.setState({ openStatus: classifyOpenFailure(error) });
+    }
     return;
   }
   if (!store.getState().isInForeground) return;

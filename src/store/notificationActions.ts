@@ -30,9 +30,9 @@ export function createNotificationActions(context: ActionContext): NotificationA
   return {
     requestNotificationPermission,
     enableNotifications: async () => {
-      if (store.getState().notificationPermission === 'denied')
+      if (store.getState().notificationPermission === 'denied') {
         await systemSettings.openAppSettings();
-      else await requestNotificationPermission();
+      } else await requestNotificationPermission();
     },
     rescheduleTimerAlerts: () => refreshNotifications(context),
     openExactAlarmSettings: async () => {

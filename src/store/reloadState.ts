@@ -31,7 +31,7 @@ export async function commitChange<Result>(
   return result;
 }
 
-/** For work that the user did not ask for, and that the next refresh repeats. */
+/** Never rejects. For a `task` whose failure needs no message, because a refresh repeats it. */
 export async function logRejection(
   { dependencies }: ActionContext,
   operation: string,

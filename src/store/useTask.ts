@@ -8,7 +8,7 @@ interface TaskRunner {
   runTask: (task: () => Promise<unknown>) => Promise<void>;
 }
 
-/** Runs what the user asked for, and shows an error toast when it fails. */
+/** Runs a user-initiated task, and shows an error toast when it rejects. */
 export function useTask(): TaskRunner {
   const handleError = useErrorHandler();
   const [isRunning, setIsRunning] = useState(false);

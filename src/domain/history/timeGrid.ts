@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, type Timestamp } from '../time';
 
 /** `startTime` is inclusive and `endTime` exclusive. */
-export interface TimeBucket {
+interface TimeBucket {
   startTime: Timestamp;
   endTime: Timestamp;
 }

@@ -1,5 +1,6 @@
 import { getSeason } from './season';
 import type { Streak } from './streak';
+import { calculateSum } from '../statistics';
 import { MINUTE_MS, type LocalDate, type Timestamp } from '../time';
 
 /** The ids are stored, so they never change. `endHour` is exclusive. */
@@ -99,7 +100,7 @@ function calculateProgress(
     case 'sessionCount':
       return countSessions(totals);
     case 'totalMinutes':
-      return Math.floor(totals.reduce((sum, { creditedMs }) => sum + creditedMs, 0) / MINUTE_MS);
+      return Math.floor(calculateSum(totals.map(({ creditedMs }) => creditedMs)) / MINUTE_MS);
     case 'timeOfDay': {
       const { startHour, endHour } = definition;
       return countSessions(
@@ -114,5 +115,5 @@ function calculateProgress(
 }
 
 function countSessions(totals: SessionTotal[]): number {
-  return totals.reduce((sum, { sessionCount }) => sum + sessionCount, 0);
+  return calculateSum(totals.map(({ sessionCount }) => sessionCount));
 }

@@ -1,4 +1,4 @@
-export type Season = 'winter' | 'spring' | 'summer' | 'autumn';
+type Season = 'winter' | 'spring' | 'summer' | 'autumn';
 
 /** The meteorological season of `month` (1–12). An unknown `lat` counts as northern. */
 export function getSeason(month: number, lat: number | null): Season {

@@ -32,7 +32,7 @@ export type CompletionResult =
 export const PLANNED_MIN_RANGE: NumberRange = { min: 1, max: 120 };
 export const SESSION_EXTENSION_MIN = 5;
 export const COMPLETION_THRESHOLD_MIN = 3;
-export const CONFIRMATION_TIMEOUT_MS = 12 * HOUR_MS;
+const CONFIRMATION_TIMEOUT_MS = 12 * HOUR_MS;
 
 export function createSession(id: string, input: SessionInput, now: Timestamp): VentilationSession {
   if (!isInRange(input.plannedMin, PLANNED_MIN_RANGE)) {
@@ -55,7 +55,7 @@ export function getPlannedEnd(session: VentilationSession): Timestamp {
 }
 
 /** The time from the start to the earliest of the stop, the planned end and `now`. */
-export function getCreditedMs(session: VentilationSession, now: Timestamp): number {
+function getCreditedMs(session: VentilationSession, now: Timestamp): number {
   const elapsedMs = (session.endedAt ?? now) - session.startedAt;
   return clampToRange(elapsedMs, { min: 0, max: session.plannedMin * MINUTE_MS });
 }

@@ -65,8 +65,9 @@ function* mergeHistories(histories: AccessoryHistory[]): Generator<AccessoryValu
     let oldest: { cursor: (typeof cursors)[number]; value: SensorValue } | null = null;
     for (const cursor of cursors) {
       const value = cursor.values[cursor.index];
-      if (value && (!oldest || value.measuredAt < oldest.value.measuredAt))
+      if (value && (!oldest || value.measuredAt < oldest.value.measuredAt)) {
         oldest = { cursor, value };
+      }
     }
     if (!oldest) return;
     oldest.cursor.index += 1;

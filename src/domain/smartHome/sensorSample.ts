@@ -65,8 +65,8 @@ export function pairValues(
   }
 
   const manualValues = getManualValues(manualReadings, time);
-  const { temp } = tempSensorId === null ? manualValues : values;
-  const { humidity } = humSensorId === null ? manualValues : values;
+  const temp = tempSensorId === null ? manualValues.temp : values.temp;
+  const humidity = humSensorId === null ? manualValues.humidity : values.humidity;
   if (!isFresh(temp) || !isFresh(humidity)) return null;
   // A manual reading wins a tie, and a copy of it would remain after the user deletes it.
   if (tempSensorId === null && temp.measuredAt >= humidity.measuredAt) return null;

@@ -1,7 +1,7 @@
 import { findHomeRoom, listHomeRooms } from './homeRoom';
 import { hasLinkedSensor, type Room } from '../room';
 import type { AccessFailure, Accessory } from './sensor';
-import { findUnambiguousPair, listPairAccessoryIds } from './sensorPair';
+import { EMPTY_SENSOR_PAIR, findUnambiguousPair, listPairAccessoryIds } from './sensorPair';
 import type { Timestamp } from '../time';
 
 /** One characteristic of an accessory in the last listing, with its last plausible value. */
@@ -45,7 +45,14 @@ export interface SyncFailure {
 
 export type SyncResult = { status: 'synced'; summary: SyncSummary } | SyncFailure;
 
-export type LinkSuggestion = { kind: 'link'; sensors: SensorPair } | { kind: 'pick' };
+type LinkSuggestion = { kind: 'link'; sensors: SensorPair } | { kind: 'pick' };
+
+export const DISCONNECTED_STATE: SmartHomeState = {
+  isConnected: false,
+  syncedAt: null,
+  outdoorSensors: EMPTY_SENSOR_PAIR,
+  sensorLinks: [],
+};
 
 /** Returns null for a room that has a linked sensor, or no matching home room. */
 export function findLinkSuggestion(room: Room, sensorLinks: SensorLink[]): LinkSuggestion | null {

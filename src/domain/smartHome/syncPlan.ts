@@ -41,21 +41,12 @@ const SYNCED_FIELDS = ['name', 'type', 'homeRoomId', 'tempSensorId', 'humSensorI
 export function planSync(input: SyncInput, now: Timestamp, createId: () => string): SyncPlan {
   const { storedLinks, listedLinks, seenHomeRoomIds } = input;
   const homeRooms = listHomeRooms(listedLinks);
-  const rooms = [...input.rooms];
-  const updatedRooms: Room[] = [];
-  for (const [index, room] of input.rooms.entries()) {
-    const otherRooms = rooms.filter(({ id }) => id !== room.id);
-    const syncedRoom = {
-      ...room,
-      ...clearUnlistedSensors(room, listedLinks),
-      ...(room.userEdited ? {} : getHomeRoomChanges(room, homeRooms, otherRooms)),
-    };
-    rooms[index] = syncedRoom;
-    if (SYNCED_FIELDS.some((field) => syncedRoom[field] !== room[field]))
-      updatedRooms.push(syncedRoom);
-  }
-
   const newHomeRooms = homeRooms.filter(({ id }) => !seenHomeRoomIds.includes(id));
+  const rooms = syncStoredRooms(input, homeRooms);
+  const updatedRooms = rooms.filter((room, index) =>
+    SYNCED_FIELDS.some((field) => room[field] !== input.rooms[index]?.[field]),
+  );
+
   const unsyncedRooms = rooms.filter((room) => !homeRooms.some(({ id }) => id === room.homeRoomId));
   const addedRooms: Room[] = [];
   for (const homeRoom of newHomeRooms) {
@@ -87,6 +78,20 @@ export function planSync(input: SyncInput, now: Timestamp, createId: () => strin
       removedSensorCount: countAccessoriesExcept(storedLinks, listedLinks),
     },
   };
+}
+
+/** Each room is compared with the synced state of the rooms before it, so names stay unique. */
+function syncStoredRooms({ rooms, listedLinks }: SyncInput, homeRooms: HomeRoom[]): Room[] {
+  const syncedRooms = [...rooms];
+  for (const [index, room] of rooms.entries()) {
+    const otherRooms = syncedRooms.filter(({ id }) => id !== room.id);
+    syncedRooms[index] = {
+      ...room,
+      ...clearUnlistedSensors(room, listedLinks),
+      ...(room.userEdited ? {} : getHomeRoomChanges(room, homeRooms, otherRooms)),
+    };
+  }
+  return syncedRooms;
 }
 
 /** An unedited room follows the name and the sensors of its home room. */

@@ -1,4 +1,3 @@
-import { isAccessError } from './accessError';
 import { fetchAccessories } from './accessories';
 import { isLocalUrl, listHubOrigins } from './address';
 import { applyAbortSignal, waitForDelay } from './cancellation';
@@ -6,7 +5,7 @@ import { openHubConnection } from './hubConnection';
 import type { HubCredentials } from '../../domain/smartHome/sensor';
 import { SECOND_MS } from '../../domain/time';
 import type { Clock } from '../clock';
-import { SmartHomeAccessError } from '../smartHome';
+import { isAccessError, SmartHomeAccessError } from '../smartHome';
 
 /** On iOS the first local connection can fail while the local network prompt is open. */
 export const LOCAL_RETRY_DELAY_MS = 3 * SECOND_MS;

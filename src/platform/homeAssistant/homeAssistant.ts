@@ -29,17 +29,13 @@ export function createHomeAssistant(credentialStore: CredentialStore, clock: Clo
   }
 
   async function connectToStoredHub(controller: AbortController): Promise<HubConnection> {
-    const hub = await openHubConnection(await requireCredentials(), controller, subscriptions);
+    const credentials = await credentialStore.loadCredentials();
+    if (!credentials) throw new SmartHomeAccessError('denied');
+    const hub = await openHubConnection(credentials, controller, subscriptions);
     controller.signal.addEventListener('abort', subscriptions.scheduleReconnection);
     // Subscriptions that stopped on a rejected token resume when another call connects.
     subscriptions.refreshValues();
     return hub;
-  }
-
-  async function requireCredentials(): Promise<HubCredentials> {
-    const credentials = await credentialStore.loadCredentials();
-    if (!credentials) throw new SmartHomeAccessError('denied');
-    return credentials;
   }
 
   /** Never falls back to stored credentials, because iOS keeps those of an earlier installation. */

@@ -5,14 +5,13 @@ import {
   type MessageBase,
 } from 'home-assistant-js-websocket';
 
-import { isAccessError } from './accessError';
 import { waitForReply } from './cancellation';
 import { listEntityValues, type EntityState } from './entities';
 import { createForecastCache } from './forecastCache';
 import { openSocket } from './socket';
 import type { HubCredentials, SensorValue } from '../../domain/smartHome/sensor';
 import { SECOND_MS, type Timestamp } from '../../domain/time';
-import { SmartHomeAccessError } from '../smartHome';
+import { isAccessError, SmartHomeAccessError } from '../smartHome';
 
 export const CONNECT_TIMEOUT_MS = 6 * SECOND_MS;
 export const REQUEST_TIMEOUT_MS = 4 * SECOND_MS;
@@ -34,21 +33,17 @@ export interface HubListener {
 }
 
 /**
- * Aborting `controller` closes the connection, and a connection that fails aborts `controller`.
- * That also stops the library's own reconnection, whose backoff timer cannot be cleared.
+ * Aborting `controller` closes the connection, which the caller must also do after a rejection.
+ * A lost connection aborts `controller`. That stops the library's own reconnection, whose backoff
+ * timer cannot be cleared.
  */
-export async function openHubConnection(
+export function openHubConnection(
   credentials: HubCredentials,
   controller: AbortController,
   listener?: HubListener,
 ): Promise<HubConnection> {
-  try {
-    const hub = initializeConnection(credentials, controller, listener);
-    return await waitForReply(hub, CONNECT_TIMEOUT_MS, controller.signal);
-  } catch (error) {
-    controller.abort();
-    throw error;
-  }
+  const hub = initializeConnection(credentials, controller, listener);
+  return waitForReply(hub, CONNECT_TIMEOUT_MS, controller.signal);
 }
 
 async function initializeConnection(

@@ -1,9 +1,8 @@
-import { isAccessError } from './accessError';
 import type { HubConnection, HubListener } from './hubConnection';
 import type { SensorValue } from '../../domain/smartHome/sensor';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Clock } from '../clock';
-import type { SmartHome } from '../smartHome';
+import { isAccessError, type SmartHome } from '../smartHome';
 
 export const HEARTBEAT_INTERVAL_MS = 5 * MINUTE_MS;
 export const RECONNECT_DELAY_MS = 5 * SECOND_MS;
