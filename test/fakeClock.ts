@@ -1,7 +1,7 @@
 import type { Timestamp } from '../src/domain/time';
 import type { Clock } from '../src/platform/clock';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setNow(now: Timestamp): void;
   advanceTime(durationMs: number): void;
 }

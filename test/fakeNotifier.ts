@@ -10,7 +10,7 @@ interface RecordedNotification {
   body: string;
 }
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   permission: PermissionStatus;
   /** The user's answer to the system prompt. */
   promptResult: PermissionStatus;

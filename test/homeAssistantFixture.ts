@@ -4,8 +4,7 @@ import { NOW } from './builders';
 import { createFakeClock } from './fakeClock';
 import type { HubHome } from './homeAssistantBuilders';
 import { startHomeAssistantServer } from './homeAssistantServer';
-import type { HubCredentials } from '../src/domain/smartHome/sensor';
-import type { CredentialStore } from '../src/platform/credentialStore';
+import { memoryCredentialStore as credentialStore } from '../dev/browser/memoryCredentialStore';
 import { createHomeAssistant } from '../src/platform/homeAssistant/homeAssistant';
 
 const POLL_INTERVAL_MS = 2;
@@ -27,7 +26,7 @@ afterEach(async () => {
 export async function createHubFixture(home: Partial<HubHome> = {}) {
   const server = await startHomeAssistantServer(home);
   const clock = createFakeClock(NOW);
-  const credentialStore = createFakeCredentialStore(server.credentials);
+  await credentialStore.saveCredentials(server.credentials);
   const smartHome = createHomeAssistant(credentialStore, clock);
   teardownCallbacks.push(() => {
     smartHome.closeConnection();
@@ -49,17 +48,4 @@ export async function waitUntil(predicate: () => boolean) {
     }
     await waitForRealDelay(POLL_INTERVAL_MS);
   }
-}
-
-function createFakeCredentialStore(initialCredentials: HubCredentials): CredentialStore {
-  let storedCredentials: HubCredentials | null = initialCredentials;
-  return {
-    loadCredentials: async () => storedCredentials,
-    saveCredentials: async (credentials) => {
-      storedCredentials = credentials;
-    },
-    deleteCredentials: async () => {
-      storedCredentials = null;
-    },
-  };
 }

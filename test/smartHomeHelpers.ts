@@ -1,3 +1,4 @@
+import { readAllTables } from './databaseContent';
 import { createTestDependencies, type TestDependencies } from './testDependencies';
 import type { FakeAccessory } from '../dev/fakeAccessories';
 import { listRooms } from '../src/database/roomRepository';
@@ -44,18 +45,9 @@ export function listSnapshots({ database }: TestDependencies) {
   );
 }
 
-export function listNonEmptyTables({ database }: TestDependencies) {
-  return database.runQuery(async (connection) => {
-    const tables = await connection.getAllAsync<{ name: string }>(
-      `SELECT name FROM sqlite_schema WHERE type = 'table'`,
-      [],
-    );
-    const tableNames: string[] = [];
-    for (const { name } of tables) {
-      if (await connection.getFirstAsync(`SELECT 1 FROM "${name}"`, [])) tableNames.push(name);
-    }
-    return tableNames;
-  });
+export async function listNonEmptyTables({ database }: TestDependencies) {
+  const tables = Object.entries(await database.runQuery(readAllTables));
+  return tables.filter(([, rows]) => rows.length > 0).map(([tableName]) => tableName);
 }
 
 /** Runs `action` between the next `listAccessories` call and its response. */

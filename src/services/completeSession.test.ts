@@ -33,12 +33,18 @@ function runSessionAt(localTime: string) {
 describe('completeSession of a 20 min timer', () => {
   beforeEach(() => startTimer(dependencies, 20));
 
-  it('credits 20 min after 25 min, and starts the cooldown at the confirmation', async () => {
+  it('credits 20 min for a confirmation after 25 min', async () => {
     dependencies.clock.advanceTime(25 * MINUTE_MS);
     expect(await completeSession(dependencies, 'bedroom')).toEqual(FIRST_COMPLETION);
-    expect(await loadBedroom(dependencies)).toMatchObject({
-      lastSessionEndedAt: NOW + 20 * MINUTE_MS,
-      recommendation: { state: 'cooldown', cooldownUntil: NOW + (25 + 90) * MINUTE_MS },
+    expect((await loadBedroom(dependencies))?.lastSessionEndedAt).toBe(NOW + 20 * MINUTE_MS);
+  });
+
+  it('starts the cooldown at the confirmation', async () => {
+    dependencies.clock.advanceTime(25 * MINUTE_MS);
+    await completeSession(dependencies, 'bedroom');
+    expect((await loadBedroom(dependencies))?.recommendation).toMatchObject({
+      state: 'cooldown',
+      cooldownUntil: NOW + (25 + 90) * MINUTE_MS,
     });
   });
 

@@ -60,10 +60,15 @@ describe('evaluateRooms', () => {
     expect(await evaluateAt(NOW + 90 * MINUTE_MS)).toBe(1);
   });
 
-  it('shares maxPerDay between rooms, and resets it on the next date', async () => {
+  it('shares maxPerDay between rooms', async () => {
     await changeSettings(dependencies, { maxPerDay: 1 });
     expect(await evaluateAt(NOW, ['bedroom', 'kitchen'])).toBe(1);
     expect(await evaluateAt(NOW + 5 * HOUR_MS, ['kitchen'])).toBe(0);
+  });
+
+  it('notifies again on the date after maxPerDay was reached', async () => {
+    await changeSettings(dependencies, { maxPerDay: 1 });
+    expect(await evaluateAt(NOW)).toBe(1);
     expect(await evaluateAt(NOW + DAY_MS, ['kitchen'])).toBe(1);
   });
 

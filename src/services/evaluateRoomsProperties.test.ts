@@ -14,10 +14,10 @@ import { HOUR_MS, MINUTE_MS } from '../domain/time';
 const ROOM_IDS = ['bedroom', 'kitchen'] as const;
 
 const limitsArbitrary = fc.record({
-  quietStartHour: fc.constantFrom(22, 0, 12),
-  quietDurationHours: fc.constantFrom(0, 1, 9),
+  quietStartHour: fc.constantFrom<number>(22, 0, 12),
+  quietDurationHours: fc.constantFrom<number>(0, 1, 9),
   maxPerDay: fc.integer({ min: 1, max: 10 }),
-  cooldownMin: fc.constantFrom(30, 90, 240),
+  cooldownMin: fc.constantFrom<number>(30, 90, 240),
 });
 const stepArbitrary = fc.record({
   action: fc.constantFrom(

@@ -12,7 +12,7 @@ import { createTestDependencies } from '../../test/testDependencies';
 import { CHART_RANGES } from '../domain/history/chartSeries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
 
-async function createSeededDependencies(fixture: Fixture) {
+async function createHistoryDependencies(fixture: Fixture) {
   const dependencies = createTestDependencies();
   const rooms = [buildRoom(), buildRoom({ id: 'office', name: 'Office' })];
   await seedDatabase(dependencies.database, { rooms, ...fixture });
@@ -27,14 +27,14 @@ function buildHourlyReadings(count: number) {
 
 describe('loadChartSeries', () => {
   it.each(CHART_RANGES)('returns only gaps for %s without readings', async (range) => {
-    const { points } = await loadChartSeries(await createSeededDependencies({}), 'bedroom', range);
+    const { points } = await loadChartSeries(await createHistoryDependencies({}), 'bedroom', range);
     expect(points.filter(({ climate }) => climate !== null)).toEqual([]);
   });
 
   it.each(CHART_RANGES)(
     'returns a reading taken now as the last and only value of %s',
     async (range) => {
-      const dependencies = await createSeededDependencies({
+      const dependencies = await createHistoryDependencies({
         readings: [buildReading({ takenAt: NOW })],
       });
       const { points } = await loadChartSeries(dependencies, 'bedroom', range);
@@ -43,7 +43,7 @@ describe('loadChartSeries', () => {
   );
 
   it('gives each reading of a 4 h bucket equal weight', async () => {
-    const dependencies = await createSeededDependencies({
+    const dependencies = await createHistoryDependencies({
       readings: [
         buildReading({ takenAt: parseLocalTime('2027-01-11T04:00'), rh: 40 }),
         buildReading({ takenAt: parseLocalTime('2027-01-11T04:30'), rh: 40 }),
@@ -67,7 +67,7 @@ describe('loadChartSeries', () => {
     async (range, pointCount, intervalMs) => {
       const takenAt = parseLocalTime('2027-01-11T04:05');
       const readings = [buildReading({ takenAt }), buildReading({ takenAt: takenAt + intervalMs })];
-      const dependencies = await createSeededDependencies({ readings });
+      const dependencies = await createHistoryDependencies({ readings });
       const { points } = await loadChartSeries(dependencies, 'bedroom', range);
       expect(points.filter(({ isInterpolated }) => isInterpolated)).toHaveLength(pointCount);
     },
@@ -75,12 +75,12 @@ describe('loadChartSeries', () => {
 
   it.each(CHART_RANGES)('omits a reading 1 h in the future from %s', async (range) => {
     const readings = [buildReading({ takenAt: NOW + HOUR_MS })];
-    const dependencies = await createSeededDependencies({ readings });
+    const dependencies = await createHistoryDependencies({ readings });
     expect((await loadChartSeries(dependencies, 'bedroom', range)).summary).toBeNull();
   });
 
   it('counts only completed sessions of the room that started within the range', async () => {
-    const dependencies = await createSeededDependencies({
+    const dependencies = await createHistoryDependencies({
       sessions: [
         buildCompletedSession({ startedAt: NOW - HOUR_MS }),
         buildCompletedSession({ startedAt: NOW - DAY_MS, plannedMin: 60 }),
@@ -104,12 +104,12 @@ describe('loadEntryPage', () => {
     ['manual', [{ reading: manualReading }]],
     ['sessions', [{ session }]],
   ] as const)('lists the entries of filter %s, newest first', async (filter, entries) => {
-    const dependencies = await createSeededDependencies(fixture);
+    const dependencies = await createHistoryDependencies(fixture);
     expect(await loadEntryPage(dependencies, 'bedroom', filter, null)).toMatchObject({ entries });
   });
 
   it('returns an empty last page for a room without entries', async () => {
-    const dependencies = await createSeededDependencies(fixture);
+    const dependencies = await createHistoryDependencies(fixture);
     expect(await loadEntryPage(dependencies, 'office', 'all', null)).toEqual({
       entries: [],
       nextCursor: null,
@@ -123,7 +123,7 @@ describe('loadEntryPage', () => {
   ])(
     'returns rhBefore %p and rhAfter %p from the readings around a session',
     async (rhBefore, rhAfter, readings) => {
-      const dependencies = await createSeededDependencies({ sessions: [session], readings });
+      const dependencies = await createHistoryDependencies({ sessions: [session], readings });
       const { entries } = await loadEntryPage(dependencies, 'bedroom', 'sessions', null);
       expect(entries).toEqual([
         { kind: 'session', time: session.endedAt, session, rhBefore, rhAfter },
@@ -132,18 +132,18 @@ describe('loadEntryPage', () => {
   );
 
   it.each(['running', 'discarded'] as const)('omits a %s session', async (status) => {
-    const dependencies = await createSeededDependencies({ sessions: [{ ...session, status }] });
+    const dependencies = await createHistoryDependencies({ sessions: [{ ...session, status }] });
     expect((await loadEntryPage(dependencies, 'bedroom', 'all', null)).entries).toEqual([]);
   });
 
   it('returns no cursor for exactly 50 entries', async () => {
-    const dependencies = await createSeededDependencies({ readings: buildHourlyReadings(50) });
+    const dependencies = await createHistoryDependencies({ readings: buildHourlyReadings(50) });
     expect((await loadEntryPage(dependencies, 'bedroom', 'all', null)).nextCursor).toBeNull();
   });
 
   it('neither drops nor repeats entries with equal times across pages', async () => {
     const manualReadings = buildHourlyReadings(51);
-    const dependencies = await createSeededDependencies({
+    const dependencies = await createHistoryDependencies({
       readings: manualReadings.flatMap((reading) => [
         reading,
         buildReading({ takenAt: reading.takenAt, source: 'sensor' }),

@@ -10,6 +10,7 @@ import {
   startTimer,
 } from '../../test/serviceHelpers';
 import { listRoomNames } from '../../test/smartHomeHelpers';
+import { listActiveNotificationIds } from '../../test/storedState';
 import type { TestDependencies } from '../../test/testDependencies';
 import { DEFAULT_ROOM_INPUT } from '../domain/room';
 
@@ -56,7 +57,7 @@ describe('removeRoom', () => {
     await removeRoom(dependencies, 'bedroom');
     const sessions = await listRows(dependencies, 'ventilation_sessions');
     expect(sessions).toMatchObject([{ roomId: 'kitchen' }]);
-    expect([...dependencies.notifier.active.keys()]).toEqual(['timer:kitchen']);
+    expect(listActiveNotificationIds(dependencies)).toEqual(['timer:kitchen']);
   });
 
   it('dismisses the delivered notification', async () => {

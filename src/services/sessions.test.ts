@@ -7,6 +7,7 @@ import {
   rejectInserts,
   startTimer,
 } from '../../test/serviceHelpers';
+import { listStoredSessions } from '../../test/storedState';
 import type { TestDependencies } from '../../test/testDependencies';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
 
@@ -16,10 +17,6 @@ beforeEach(async () => {
   dependencies = await createSeededDependencies();
 });
 
-function listSessions() {
-  return listRows(dependencies, 'ventilation_sessions');
-}
-
 function listAlerts() {
   return [...dependencies.notifier.active.values()];
 }
@@ -27,7 +24,9 @@ function listAlerts() {
 describe('startSession', () => {
   it('stores one session and one alert for two overlapping calls', async () => {
     await Promise.all([startTimer(dependencies, 10), startTimer(dependencies, 20)]);
-    expect(await listSessions()).toMatchObject([{ status: 'running', plannedMin: 10 }]);
+    expect(await listStoredSessions(dependencies)).toMatchObject([
+      { status: 'running', plannedMin: 10 },
+    ]);
     expect(listAlerts()).toMatchObject([{ id: 'timer:bedroom', at: NOW + 10 * MINUTE_MS }]);
   });
 
@@ -35,7 +34,10 @@ describe('startSession', () => {
     await startTimer(dependencies, 10);
     dependencies.clock.advanceTime(13 * HOUR_MS);
     await startTimer(dependencies, 20);
-    expect(await listSessions()).toMatchObject([{ status: 'discarded' }, { status: 'running' }]);
+    expect(await listStoredSessions(dependencies)).toMatchObject([
+      { status: 'discarded' },
+      { status: 'running' },
+    ]);
   });
 
   it('schedules no alert when the write fails', async () => {
@@ -56,11 +58,15 @@ describe('4 min into a session of 10 min', () => {
     expect(listAlerts()).toMatchObject([{ at: NOW + 15 * MINUTE_MS }]);
   });
 
-  it('stopSession freezes the time and cancels the alert', async () => {
+  it('stopSession sets endedAt of the running session', async () => {
     await stopSession(dependencies, 'bedroom');
-    expect(await listSessions()).toMatchObject([
+    expect(await listStoredSessions(dependencies)).toMatchObject([
       { status: 'running', endedAt: NOW + 4 * MINUTE_MS },
     ]);
+  });
+
+  it('stopSession cancels the alert', async () => {
+    await stopSession(dependencies, 'bedroom');
     expect(listAlerts()).toEqual([]);
   });
 
@@ -73,7 +79,10 @@ describe('4 min into a session of 10 min', () => {
   it('discardSession leaves the session and the alert of another room', async () => {
     await startTimer(dependencies, 20, 'kitchen');
     await discardSession(dependencies, 'bedroom');
-    expect(await listSessions()).toMatchObject([{ status: 'discarded' }, { status: 'running' }]);
+    expect(await listStoredSessions(dependencies)).toMatchObject([
+      { status: 'discarded' },
+      { status: 'running' },
+    ]);
     expect(listAlerts()).toMatchObject([{ id: 'timer:kitchen', at: NOW + 24 * MINUTE_MS }]);
   });
 
@@ -85,7 +94,7 @@ describe('4 min into a session of 10 min', () => {
   ])('an evaluation leaves it %s with the clock %s', async (status, _, offsetMs, alertCount) => {
     dependencies.clock.setNow(NOW + offsetMs);
     await loadBedroom(dependencies);
-    expect(await listSessions()).toMatchObject([{ status }]);
+    expect(await listStoredSessions(dependencies)).toMatchObject([{ status }]);
     expect(listAlerts()).toHaveLength(alertCount);
   });
 });

@@ -60,10 +60,13 @@ describe('listReachedAchievementIds', () => {
 });
 
 describe('listAchievements', () => {
-  it('lists 16 achievements without sessions, sessions1 first', () => {
-    const achievements = listAchievements(buildStatistics(), NO_STREAK);
-    expect(achievements).toHaveLength(16);
-    expect(achievements[0]).toMatchObject({ id: 'sessions1', progress: 0, unlockedAt: null });
+  it('lists 16 achievements', () => {
+    expect(listAchievements(buildStatistics(), NO_STREAK)).toHaveLength(16);
+  });
+
+  it('lists sessions1 first without sessions', () => {
+    const [achievement] = listAchievements(buildStatistics(), NO_STREAK);
+    expect(achievement).toMatchObject({ id: 'sessions1', progress: 0, unlockedAt: null });
   });
 
   it('lists unlocks newest first, then the rest by fraction completed', () => {

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createExpoNotifier } from './expoNotifier';
+import { NOW } from '../../../test/builders';
 import { createFakeClock } from '../../../test/fakeClock';
 import { MINUTE_MS } from '../../domain/time';
 
@@ -11,7 +12,6 @@ jest.mock('expo-notifications', () =>
 
 const mockModule = jest.mocked(Notifications);
 const { AndroidImportance, IosAuthorizationStatus } = Notifications;
-const NOW = Date.parse('2026-01-15T10:00:00+01:00');
 const LABELS = {
   recommendationChannel: 'Airing tips',
   timerChannel: 'Timer',

@@ -82,12 +82,17 @@ describe('listAccessories', () => {
     expect(await smartHome.listAccessories()).toMatchObject([{ homeRoomName }]);
   });
 
-  it('lists 2,000 entities with six read-only messages', async () => {
+  it('lists 2,000 entities', async () => {
     const entities = Array.from({ length: 2000 }, (_value, index) =>
       buildTemperatureEntity({ entityId: `sensor.temperature_${index}` }),
     );
-    const { smartHome, server } = await createHubFixture({ entities });
+    const { smartHome } = await createHubFixture({ entities });
     expect(await smartHome.listAccessories()).toHaveLength(2000);
+  });
+
+  it('sends six read-only messages, none for a single entity', async () => {
+    const { smartHome, server } = await createHubFixture();
+    await smartHome.listAccessories();
     expect(server.receivedCommands.map(({ type }) => type)).toEqual([
       'auth',
       'get_config',
