@@ -40,7 +40,7 @@ export function Chip({ label, variant, icon }: ChipProps): ReactNode {
       ]}
     >
       {icon && <Icon name={icon} size={16} color={text} />}
-      <Text variant="captionBold" color={text} style={styles.label}>
+      <Text variant="captionBold" color={text} isTabular>
         {label}
       </Text>
     </Stack>
@@ -50,5 +50,4 @@ export function Chip({ label, variant, icon }: ChipProps): ReactNode {
 const styles = StyleSheet.create({
   chip: { borderRadius: RADIUS.chip, paddingHorizontal: 10, paddingVertical: 6, maxWidth: '100%' },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
-  label: { fontVariant: ['tabular-nums'] },
 });

@@ -10,9 +10,6 @@ interface HeaderBarProps {
   children: ReactNode;
 }
 
-/** Fixed bars limit their text size, so that they leave room for the content. */
-export const BAR_MAX_FONT_SCALE = 1.3;
-
 export function HeaderBar({ children }: HeaderBarProps): ReactNode {
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.md;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE } from './HeaderBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 interface SegmentedControlProps<Option extends string | number> {
@@ -43,7 +43,7 @@ export function SegmentedControl<Option extends string | number>({
               <Text
                 variant="bodyBold"
                 color={isSelected ? 'onPrimary' : 'neutral'}
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {getOptionLabel(option)}
               </Text>

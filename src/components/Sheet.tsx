@@ -12,7 +12,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BAR_MAX_FONT_SCALE } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetProvider';
 import { Stack } from './Stack';
@@ -20,6 +19,7 @@ import { Text } from './Text';
 import { useBackPress } from './useBackPress';
 import { useConfirmation } from './useConfirmation';
 import { RADIUS, SPACING } from '../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 interface SheetProps {
@@ -108,7 +108,11 @@ export function Sheet({
                   {overline}
                 </Text>
               )}
-              <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              <Text
+                role="heading"
+                variant="titleLarge"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {title}
               </Text>
             </Stack>

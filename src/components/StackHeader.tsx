@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE, HeaderBar } from './HeaderBar';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 
 interface StackHeaderProps {
   title: string;
@@ -32,7 +33,7 @@ export function StackHeader({ title, exitKind = 'back', trailing }: StackHeaderP
         variant="titleMedium"
         isCentered
         numberOfLines={2}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { BAR_MAX_FONT_SCALE, HeaderBar } from './HeaderBar';
+import { HeaderBar } from './HeaderBar';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 
 interface TabHeaderProps {
   overline: string;
@@ -17,7 +18,7 @@ export function TabHeader({ overline, title }: TabHeaderProps): ReactNode {
           variant="overline"
           color="primary"
           isCentered
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {overline}
         </Text>
@@ -25,7 +26,7 @@ export function TabHeader({ overline, title }: TabHeaderProps): ReactNode {
           role="heading"
           variant="titleLarge"
           isCentered
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}
         </Text>

@@ -9,12 +9,15 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  /** Digits of equal width, so that a changing number does not shift. */
+  isTabular?: boolean;
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
+  isTabular,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -27,6 +30,7 @@ export function Text({
         styles.text,
         { color: colors[color] },
         isCentered && styles.centered,
+        isTabular && styles.tabular,
         style,
       ]}
       {...props}
@@ -37,4 +41,5 @@ export function Text({
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
 });

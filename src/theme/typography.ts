@@ -41,6 +41,9 @@ export const TEXT_STYLES = StyleSheet.create({
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** For text in an area that cannot grow, such as a header bar or the countdown ring. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
+
 /** Like the system's text styles, large text grows less than small text, which can double. */
 export function getMaxFontScale(variant: TextVariant): number {
   const { fontSize } = TEXT_STYLES[variant];

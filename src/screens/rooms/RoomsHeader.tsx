@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE, HeaderBar } from '../../components/HeaderBar';
+import { HeaderBar } from '../../components/HeaderBar';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
 import { useLocationName } from '../location/useLocationName';
@@ -39,7 +40,7 @@ export function RoomsHeader(): ReactNode {
         style={styles.location}
       >
         <Icon name="map-marker-outline" size={18} color="primary" />
-        <Text variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {locationName ?? t('location.notSet')}
         </Text>
         {!isNarrow && <Icon name="chevron-down" size={18} color="textSecondary" />}

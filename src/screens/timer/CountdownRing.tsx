@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import type { VentilationSession } from '../../domain/sessions/ventilationSession';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { SPACING } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { useLayout } from '../../theme/useLayout';
 import { useTheme } from '../../theme/useTheme';
 
@@ -59,11 +60,15 @@ export function CountdownRing({ session, isEnded }: CountdownRingProps): ReactNo
         <Text
           variant={size === FULL_SIZE && session.plannedMin < 100 ? 'countdown' : 'display'}
           allowFontScaling={false}
-          style={styles.time}
+          isTabular
         >
           {timeText}
         </Text>
-        <Text variant="bodyLarge" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="bodyLarge"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {caption}
         </Text>
       </View>
@@ -74,5 +79,4 @@ export function CountdownRing({ session, isEnded }: CountdownRingProps): ReactNo
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center', marginBottom: SPACING.sm },
   face: { alignItems: 'center', justifyContent: 'center' },
-  time: { fontVariant: ['tabular-nums'] },
 });

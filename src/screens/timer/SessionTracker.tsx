@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useCountdown, useIsAwaitingConfirmation } from './useCountdown';
 import { Card } from '../../components/Card';
@@ -40,7 +39,7 @@ export function SessionTracker({ roomName, session }: SessionTrackerProps): Reac
           </Text>
         </Stack>
         {!isEnded && (
-          <Text variant="titleLarge" style={styles.time}>
+          <Text variant="titleLarge" isTabular>
             {remainingText}
           </Text>
         )}
@@ -50,7 +49,3 @@ export function SessionTracker({ roomName, session }: SessionTrackerProps): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  time: { fontVariant: ['tabular-nums'] },
-});

@@ -1,10 +1,8 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { COMPLETION_THRESHOLD_MIN } from '../../domain/sessions/ventilationSession';
-import { formatMinutes } from '../../i18n/timeFormatter';
+import { getShortSessionMessage } from '../../i18n/sessionText';
 
 export function ShortSessionBanner(): ReactNode {
   const { t } = useTranslation();
@@ -16,8 +14,4 @@ export function ShortSessionBanner(): ReactNode {
       message={getShortSessionMessage(t)}
     />
   );
-}
-
-export function getShortSessionMessage(t: TFunction): string {
-  return t('sessionLength.tooShort', { duration: formatMinutes(COMPLETION_THRESHOLD_MIN) });
 }

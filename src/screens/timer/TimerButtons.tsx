@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getShortSessionMessage } from './ShortSessionBanner';
 import { useCompletionToast } from './useCompletionToast';
 import { Button } from '../../components/Button';
 import { Grid } from '../../components/Grid';
@@ -12,6 +11,7 @@ import {
   SESSION_EXTENSION_MIN,
   type VentilationSession,
 } from '../../domain/sessions/ventilationSession';
+import { getShortSessionMessage } from '../../i18n/sessionText';
 import { formatMinutes } from '../../i18n/timeFormatter';
 import { useActions } from '../../store/StoreProvider';
 import { useTask } from '../../store/useTask';

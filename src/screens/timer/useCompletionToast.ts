@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getShortSessionMessage } from './ShortSessionBanner';
 import type { CompletionResult } from '../../domain/sessions/ventilationSession';
+import { getShortSessionMessage } from '../../i18n/sessionText';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActions } from '../../store/StoreProvider';
 
