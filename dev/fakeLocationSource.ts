@@ -3,7 +3,7 @@ import type { Coordinates } from '../src/domain/location';
 import type { PermissionStatus } from '../src/domain/permission';
 import type { LocationSource } from '../src/platform/locationSource';
 
-export interface FakeLocationSource extends LocationSource {
+interface FakeLocationSource extends LocationSource {
   permission: PermissionStatus;
   /** The user's answer to the system prompt. */
   promptResult: PermissionStatus;

@@ -14,7 +14,7 @@ import { SmartHomeAccessError, type SmartHome } from '../src/platform/smartHome'
  * An `unreachable` or `slow` sensor is listed, but reports no value. `listHistory` rejects for
  * the first, and never settles for the second.
  */
-export type SensorMode = 'normal' | 'unreachable' | 'slow';
+type SensorMode = 'normal' | 'unreachable' | 'slow';
 
 export interface FakeSmartHome extends SmartHome {
   /** The result of `requestAccess`. With any other value than `granted`, every request fails. */

@@ -6,10 +6,10 @@ import { TimeoutError } from '../src/platform/timeout';
 import type { WeatherSnapshot, WeatherSource } from '../src/platform/weatherSource';
 import { WEATHER_TIMEOUT_MS } from '../src/services/outdoor';
 
-export type WeatherMode = 'success' | 'timeout' | 'error' | 'stale';
+type WeatherMode = 'success' | 'timeout' | 'error' | 'stale';
 export type WeatherConditions = Omit<WeatherSnapshot, 'fetchedAt'>;
 
-export interface FakeWeather extends WeatherSource {
+interface FakeWeather extends WeatherSource {
   mode: WeatherMode;
   conditions: WeatherConditions;
 }
