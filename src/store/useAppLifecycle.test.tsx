@@ -12,6 +12,7 @@ import {
   renderApp,
   resumeAppAfter,
 } from '../../test/renderApp';
+import { getRoomRow } from '../../test/roomScreenHelpers';
 import { createConnectedDependencies } from '../../test/smartHomeHelpers';
 import { createTestDependencies, type TestDependencies } from '../../test/testDependencies';
 import { App } from '../App';
@@ -21,10 +22,6 @@ async function emitBedroomRh({ clock, smartHome }: TestDependencies, rh: number)
   clock.advanceTime(SECOND_MS);
   smartHome.emitValue('bedroom-humidity', 'humidity', rh);
   await flushUpdates();
-}
-
-function getBedroomRow() {
-  return screen.getByRole('button', { name: 'Bedroom' });
 }
 
 describe('with a connected home', () => {
@@ -39,7 +36,7 @@ describe('with a connected home', () => {
   it('shows a live value of 83 %', async () => {
     await emitBedroomRh(dependencies, 83);
 
-    expect(getBedroomRow()).toHaveTextContent(/83 ?%/);
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/83 ?%/);
   });
 
   it('sends one notification for live values of 83 % and 84 %', async () => {
@@ -68,11 +65,11 @@ describe('with a connected home', () => {
   it('reads a value that changed in the background only on return', async () => {
     await changeAppState('background');
     await emitBedroomRh(dependencies, 83);
-    expect(getBedroomRow()).not.toHaveTextContent(/83 ?%/);
+    expect(getRoomRow('Bedroom')).not.toHaveTextContent(/83 ?%/);
 
     await changeAppState('active');
 
-    expect(getBedroomRow()).toHaveTextContent(/83 ?%/);
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/83 ?%/);
   });
 
   it('subscribes again on return', async () => {
@@ -80,7 +77,7 @@ describe('with a connected home', () => {
 
     await emitBedroomRh(dependencies, 83);
 
-    expect(getBedroomRow()).toHaveTextContent(/83 ?%/);
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/83 ?%/);
   });
 
   it('shows the last value with its age when the hub is unreachable 40 min later', async () => {
@@ -89,7 +86,7 @@ describe('with a connected home', () => {
       dependencies.clock.advanceTime(40 * MINUTE_MS);
     });
 
-    expect(getBedroomRow()).toHaveTextContent(/Sensor · 40 min ago/);
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/Sensor · 40 min ago/);
   });
 });
 

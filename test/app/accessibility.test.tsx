@@ -3,7 +3,8 @@ import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildReading, buildRoom } from '../builders';
 import { enterText, flushUpdates, getLastAlert, launchApp, pressControl } from '../renderApp';
-import { launchRoomDetail, rejectNextCommit, submitClimate } from '../roomScreenHelpers';
+import { launchRoomDetail, submitClimate } from '../roomScreenHelpers';
+import { rejectNextCommit } from '../storedState';
 import type { TestDependencies } from '../testDependencies';
 
 /** An icon's glyph is text too, but matches no letter or digit. */

@@ -10,7 +10,8 @@ import {
   pressControl,
   renderApp,
 } from '../renderApp';
-import { getRoomRow, listTableRows, submitClimate } from '../roomScreenHelpers';
+import { getRoomRow, submitClimate } from '../roomScreenHelpers';
+import { listTableRows } from '../storedState';
 import {
   BRITISH_LOCALE,
   createTestDependencies,

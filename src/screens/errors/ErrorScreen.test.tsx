@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRoom } from '../../../test/builders';
 import { createSeededDependencies, pressControl, renderApp } from '../../../test/renderApp';
-import { getRoomRow, listTableRows, rejectNextCommit } from '../../../test/roomScreenHelpers';
+import { getRoomRow } from '../../../test/roomScreenHelpers';
+import { listTableRows, rejectNextCommit } from '../../../test/storedState';
 import { createTestDependencies, type TestDependencies } from '../../../test/testDependencies';
 import { createDatabase } from '../../database/database';
 import { migrateSchema } from '../../database/migrateSchema';

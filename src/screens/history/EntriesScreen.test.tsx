@@ -3,7 +3,8 @@ import { FlatList } from 'react-native';
 
 import { buildCompletedSession, buildReading, NOW, parseLocalTime } from '../../../test/builders';
 import { flushUpdates, pressAlertButton, pressControl } from '../../../test/renderApp';
-import { launchRoomDetail, rejectNextCommit } from '../../../test/roomScreenHelpers';
+import { launchRoomDetail } from '../../../test/roomScreenHelpers';
+import { rejectNextCommit } from '../../../test/storedState';
 import type { TestDependencies } from '../../../test/testDependencies';
 import { HOUR_MS } from '../../domain/time';
 

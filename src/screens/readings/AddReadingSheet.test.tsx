@@ -1,49 +1,18 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NOW, parseLocalTime } from '../../../test/builders';
-import {
-  enterText,
-  flushUpdates,
-  getLastAlert,
-  pressAlertButton,
-  pressControl,
-} from '../../../test/renderApp';
-import {
-  launchRoomDetail,
-  listTableRows,
-  rejectNextCommit,
-  submitClimate,
-} from '../../../test/roomScreenHelpers';
+import { confirmDialog, getLastDialog, selectTimestamp } from '../../../test/pickerHelpers';
+import { enterText, getLastAlert, pressAlertButton, pressControl } from '../../../test/renderApp';
+import { launchRoomDetail, submitClimate } from '../../../test/roomScreenHelpers';
+import { listTableRows, rejectNextCommit } from '../../../test/storedState';
 import type { TestDependencies } from '../../../test/testDependencies';
-import { DAY_MS, MINUTE_MS, type Timestamp } from '../../domain/time';
+import { DAY_MS, MINUTE_MS } from '../../domain/time';
 
 let dependencies: TestDependencies;
 
-function getLastDialog() {
-  return jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
-}
-
-function confirmDialog(timestamp: Timestamp) {
-  const event = { nativeEvent: { timestamp, utcOffset: 60 } };
-  act(() => getLastDialog()?.onValueChange?.(event, new Date(timestamp)));
-}
-
-/** Uses the wheel on iOS, and the date dialog and then the time dialog on Android. */
-async function selectTimestamp(timestamp: Timestamp) {
-  await pressControl(/^Measured/);
-  if (Platform.OS === 'ios') {
-    fireEvent(screen.getByLabelText('Measured'), 'change', { nativeEvent: { timestamp } });
-  } else {
-    confirmDialog(timestamp);
-    confirmDialog(timestamp);
-  }
-  await flushUpdates();
-}
-
 beforeEach(async () => {
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   dependencies = await launchRoomDetail();
   await pressControl('Add reading');
 });
@@ -95,14 +64,14 @@ describe('takenAt', () => {
   it('is the selected timestamp', async () => {
     const takenAt = parseLocalTime('2027-01-10T21:30');
 
-    await selectTimestamp(takenAt);
+    await selectTimestamp('Measured', takenAt);
     await submitClimate('21', '65');
 
     expect(await listTableRows(dependencies, 'readings')).toMatchObject([{ takenAt }]);
   });
 
   it('counts as unsaved input when it is selected', async () => {
-    await selectTimestamp(parseLocalTime('2027-01-10T21:30'));
+    await selectTimestamp('Measured', parseLocalTime('2027-01-10T21:30'));
 
     await pressControl('Close');
 
@@ -113,7 +82,7 @@ describe('takenAt', () => {
     { name: '1 min in the future', takenAt: NOW + MINUTE_MS, expectedMessage: /in the future/ },
     { name: '91 days ago', takenAt: NOW - 91 * DAY_MS, expectedMessage: /last 90 days/ },
   ])('is rejected when it is $name', async ({ takenAt, expectedMessage }) => {
-    await selectTimestamp(takenAt);
+    await selectTimestamp('Measured', takenAt);
     await submitClimate('21', '65');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp, pressControl } from '../../../test/renderApp';
-import { listTableRows, rejectNextCommit, submitClimate } from '../../../test/roomScreenHelpers';
+import { submitClimate } from '../../../test/roomScreenHelpers';
+import { listTableRows, rejectNextCommit } from '../../../test/storedState';
 import type { TestDependencies } from '../../../test/testDependencies';
 
 describe('with weather at 5 °C', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReading, buildRoom } from '../../../test/builders';
 import { launchApp, pressControl, resumeAppAfter } from '../../../test/renderApp';
+import { getRoomRow } from '../../../test/roomScreenHelpers';
 import { listActiveNotificationIds } from '../../../test/storedState';
 import type { TestDependencies } from '../../../test/testDependencies';
 import { MINUTE_MS } from '../../domain/time';
@@ -22,9 +23,7 @@ describe('a notified room snoozed at 10:00, with a cooldown of 30 min', () => {
   it('keeps its chip on Rooms, and is not counted as needing air', async () => {
     await pressControl('Back');
 
-    expect(screen.getByRole('button', { name: 'Bedroom' })).toHaveTextContent(
-      /Air now.*Snoozed until 11:00/,
-    );
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/Air now.*Snoozed until 11:00/);
     expect(screen.queryByText('1 needs air')).toBeNull();
   });
 

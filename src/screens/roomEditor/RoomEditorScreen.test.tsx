@@ -10,12 +10,8 @@ import {
   pressAlertButton,
   pressControl,
 } from '../../../test/renderApp';
-import {
-  getRoomRow,
-  launchRoomDetail,
-  listTableRows,
-  rejectNextCommit,
-} from '../../../test/roomScreenHelpers';
+import { getRoomRow, launchRoomDetail } from '../../../test/roomScreenHelpers';
+import { listTableRows, rejectNextCommit } from '../../../test/storedState';
 import type { TestDependencies } from '../../../test/testDependencies';
 
 let dependencies: TestDependencies;

@@ -1,8 +1,8 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildReading, buildRoom, parseLocalTime } from '../../../test/builders';
+import { selectTimestamp } from '../../../test/pickerHelpers';
 import {
   changeValue,
   advanceTimers,
@@ -13,6 +13,7 @@ import {
   renderApp,
   resumeAppAfter,
 } from '../../../test/renderApp';
+import { getRoomRow } from '../../../test/roomScreenHelpers';
 import { getStoredSettings } from '../../../test/storedState';
 import { createTestDependencies } from '../../../test/testDependencies';
 
@@ -23,16 +24,6 @@ async function openSettings() {
   });
   await openTab('Settings');
   return dependencies;
-}
-
-async function selectTime(label: string, time: string) {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
-  const timestamp = parseLocalTime(`2027-01-11T${time}`);
-  const event = { nativeEvent: { timestamp, utcOffset: 60 } };
-  await pressControl(label);
-  if (Platform.OS === 'ios') fireEvent(screen.getByLabelText(label), 'change', event);
-  else act(() => openDialog.mock.lastCall?.[0].onValueChange?.(event, new Date(timestamp)));
-  await flushUpdates();
 }
 
 describe('saving', () => {
@@ -50,32 +41,45 @@ describe('saving', () => {
   });
 
   it.each([
-    { label: 'From', field: 'quietStart', time: '21:30', expectedText: '21:30–07:00' },
-    { label: 'Until', field: 'quietEnd', time: '22:00', expectedText: 'Off' },
-  ])(
-    'stores $field $time at once, shown as "$expectedText"',
-    async ({ label, field, time, expectedText }) => {
-      const dependencies = await openSettings();
-      await pressControl('Quiet hours');
-
-      await selectTime(label, time);
-      expect(await getStoredSettings(dependencies)).toMatchObject({ [field]: time });
-
-      await pressControl('Done');
-      expect(
-        screen.getByRole('button', { name: `Quiet hours, ${expectedText}` }),
-      ).toBeOnTheScreen();
-    },
-  );
-
-  it('stores unit F at once, and shows 21 °C as 69.8', async () => {
+    { label: 'From', field: 'quietStart' },
+    { label: 'Until', field: 'quietEnd' },
+  ])('stores $field 21:30 at once', async ({ label, field }) => {
     const dependencies = await openSettings();
+    await pressControl('Quiet hours');
+
+    await selectTimestamp(label, parseLocalTime('2027-01-11T21:30'));
+
+    expect(await getStoredSettings(dependencies)).toMatchObject({ [field]: '21:30' });
+  });
+
+  it.each([
+    { quietEnd: '06:30', expectedText: '22:00–06:30' },
+    { quietEnd: '22:00', expectedText: 'Off' },
+  ])('shows "$expectedText" for quietEnd $quietEnd', async ({ quietEnd, expectedText }) => {
+    await openSettings();
+    await pressControl('Quiet hours');
+
+    await selectTimestamp('Until', parseLocalTime(`2027-01-11T${quietEnd}`));
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: `Quiet hours, ${expectedText}` })).toBeOnTheScreen();
+  });
+
+  it('stores unit F at once', async () => {
+    const dependencies = await openSettings();
+
+    await pressControl('°F', 'radio');
+
+    expect(await getStoredSettings(dependencies)).toMatchObject({ unit: 'F' });
+  });
+
+  it('shows 21 °C as 69.8 for unit F', async () => {
+    await openSettings();
 
     await pressControl('°F', 'radio');
     await openTab('Rooms');
 
-    expect(await getStoredSettings(dependencies)).toMatchObject({ unit: 'F' });
-    expect(screen.getByRole('button', { name: 'Bedroom' })).toHaveTextContent(/69\.8/);
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/69\.8/);
   });
 
   it('shows the stored 90 min again when the writes of two slider steps fail', async () => {

@@ -11,6 +11,7 @@ import {
   renderApp,
   resumeAppAfter,
 } from '../../../test/renderApp';
+import { getRoomRow } from '../../../test/roomScreenHelpers';
 import { createConnectedDependencies, listSensorReadings } from '../../../test/smartHomeHelpers';
 import type { TestDependencies } from '../../../test/testDependencies';
 import { SECOND_MS } from '../../domain/time';
@@ -107,6 +108,6 @@ describe('Disconnect', () => {
     dependencies.smartHome.emitValue('bedroom-humidity', 'humidity', 83);
     await flushUpdates();
 
-    expect(screen.getByRole('button', { name: 'Bedroom' })).toHaveTextContent(/83 ?%/);
+    expect(getRoomRow('Bedroom')).toHaveTextContent(/83 ?%/);
   });
 });
