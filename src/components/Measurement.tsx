@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import { Text } from './Text';
 import type { ColorName } from '../theme/colors';
-import type { TextVariant } from '../theme/typography';
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../theme/typography';
 
 interface MeasurementProps {
   value: string;
   unit: string;
   variant?: TextVariant;
   color?: ColorName;
+  unitColor?: ColorName;
 }
 
 /** A large number with a small unit. */
@@ -17,11 +18,20 @@ export function Measurement({
   unit,
   variant = 'titleMedium',
   color,
+  unitColor = 'textSecondary',
 }: MeasurementProps): ReactNode {
   return (
     <Text variant={variant} color={color}>
       {value}
-      <Text variant="captionBold" color="textSecondary">{` ${unit}`}</Text>
+      <Text
+        variant={variant === 'display' ? 'titleLarge' : 'captionBold'}
+        color={unitColor}
+        // Android applies the last span's lineHeight to the whole line, which would clip `value`.
+        style={{ lineHeight: TEXT_STYLES[variant].lineHeight }}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
+      >
+        {` ${unit}`}
+      </Text>
     </Text>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Measurement } from '../../components/Measurement';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { Slider } from '../../components/Slider';
@@ -41,10 +43,8 @@ export function SessionLengthSheet({
           isDisabled={plannedMin <= PLANNED_MIN_RANGE.min}
           onPress={() => onChange(plannedMin - 1)}
         />
-        <Stack isFlexible gap="none">
-          <Text variant="display" isCentered numberOfLines={1} adjustsFontSizeToFit>
-            {formatMinutes(plannedMin)}
-          </Text>
+        <Stack isFlexible gap="none" style={styles.length}>
+          <Measurement variant="display" value={String(plannedMin)} unit="min" />
           <Text color="textSecondary" isCentered>
             {t('sessionLength.suggested', { duration: formatMinutes(suggestedMin) })}
           </Text>
@@ -75,3 +75,7 @@ export function SessionLengthSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  length: { alignItems: 'center' },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HeroStatistics } from '../../components/HeroStatistics';
 import { Icon } from '../../components/Icon';
+import { Measurement } from '../../components/Measurement';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -28,10 +29,13 @@ export function OutdoorValues({ outdoor, onEdit }: OutdoorValuesProps): ReactNod
   const { tempC, rh, windKmh, precipMm, source, fetchedAt } = outdoor;
   return (
     <View>
-      <Text variant="display" color="onHero">
-        {formatter.formatTemperatureValue(tempC, 0)}
-        <Text variant="titleLarge" color="onHero">{` ${formatter.temperatureSymbol}`}</Text>
-      </Text>
+      <Measurement
+        variant="display"
+        value={formatter.formatTemperatureValue(tempC, 0)}
+        unit={formatter.temperatureSymbol}
+        color="onHero"
+        unitColor="onHero"
+      />
       <Stack isRow gap="none" style={styles.sourceRow}>
         <Text variant="caption" color="onHeroSecondary">
           {t(`outdoor.source.${source}`, { age: formatter.formatAge(fetchedAt, now) })}
