@@ -16,6 +16,8 @@ interface SliderProps {
   onChange: (value: number) => void;
 }
 
+const THUMB_SIZE = 24;
+
 export function Slider({
   label,
   value,
@@ -52,6 +54,7 @@ export function Slider({
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.sliderTrack}
         thumbTintColor={colors.primary}
+        thumbSize={THUMB_SIZE}
         style={styles.slider}
       />
     </View>
@@ -59,5 +62,6 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE },
+  // The library styles only a wrapper. In a row, Android's thin control stretches to its height.
+  slider: { height: MIN_TOUCH_SIZE, flexDirection: 'row' },
 });
