@@ -18,6 +18,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { useBackPress } from './useBackPress';
 import { useConfirmation } from './useConfirmation';
+import { useToastDismissal } from './useToastDismissal';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
@@ -54,7 +55,10 @@ export function Sheet({
 
   useBackPress(requestClose);
   useSheetRegistration();
+  useToastDismissal();
   useEffect(() => {
+    // A sheet clears only the keyboard of its own fields, and would open behind the screen's.
+    Keyboard.dismiss();
     modalRef.current?.present();
     return () => Keyboard.dismiss();
   }, []);

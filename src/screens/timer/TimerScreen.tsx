@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { StackHeader } from '../../components/StackHeader';
+import { useToastDismissal } from '../../components/useToastDismissal';
 import type { Room } from '../../domain/room';
 import type { VentilationSession } from '../../domain/sessions/ventilationSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -34,6 +35,7 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactNode {
 function Timer({ room, session }: TimerProps): ReactNode {
   const { isShort } = useLayout();
   const isEnded = useIsAwaitingConfirmation(session);
+  useToastDismissal();
   return (
     <Screen>
       <StackHeader exitKind="minimize" title={room.name} />
