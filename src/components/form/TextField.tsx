@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FieldError } from './FieldError';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
@@ -57,6 +57,9 @@ export function TextField({
           maxFontSizeMultiplier={getMaxFontScale(variant)}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          // The caret colour on iOS. Android would use it as an opaque highlight.
+          selectionColor={Platform.select({ ios: colors.primary })}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, { fontFamily, fontSize, color: colors.text }]}

@@ -1,10 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NOW, parseLocalTime } from '../../../test/builders';
 import { confirmDialog, getLastDialog, selectTimestamp } from '../../../test/pickerHelpers';
-import { enterText, getLastAlert, pressAlertButton, pressControl } from '../../../test/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  getLastAlert,
+  pressAlertButton,
+  pressControl,
+} from '../../../test/renderApp';
 import { launchRoomDetail, submitClimate } from '../../../test/roomScreenHelpers';
 import { listTableRows, rejectNextCommit } from '../../../test/storedState';
 import type { TestDependencies } from '../../../test/testDependencies';
@@ -24,6 +30,16 @@ describe('the number fields', () => {
     expect(await listTableRows(dependencies, 'readings')).toMatchObject([
       { roomId: 'bedroom', source: 'manual', tempC: 21.5, rh: 65 },
     ]);
+  });
+
+  it('save the reading on the return key of the humidity field', async () => {
+    await enterText('Temperature', '21');
+    await enterText('Humidity', '65');
+
+    fireEvent(screen.getByLabelText('Humidity'), 'submitEditing');
+    await flushUpdates();
+
+    expect(await listTableRows(dependencies, 'readings')).toMatchObject([{ tempC: 21, rh: 65 }]);
   });
 
   it('negate the temperature with the sign button', async () => {

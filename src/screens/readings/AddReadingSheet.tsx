@@ -27,7 +27,7 @@ export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactN
   const { formatDayAndTime } = useFormatter();
   const { addManualReading, getNow, showToast } = useActions();
   const { runTask } = useTask();
-  const { control, formState, handleSubmit } = useClimateForm(INDOOR_TEMP_RANGE_C);
+  const form = useClimateForm(INDOOR_TEMP_RANGE_C);
   // null stands for the time of saving.
   const [takenAt, setTakenAt] = useState<Timestamp | null>(null);
   const timestampError = takenAt === null ? null : findTimestampError(takenAt, getNow());
@@ -46,14 +46,18 @@ export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactN
     onClose();
   }
 
+  function submitForm(): void {
+    void runTask(form.handleSubmit(saveReading));
+  }
+
   return (
     <Sheet
       overline={room.name}
       title={t('reading.add')}
-      hasUnsavedInput={formState.isDirty || takenAt !== null}
+      hasUnsavedInput={form.formState.isDirty || takenAt !== null}
       onClose={onClose}
     >
-      <ClimateFields control={control} />
+      <ClimateFields form={form} onSubmit={submitForm} />
       <Stack gap="sm">
         <RowGroup>
           <DateTimeRow
@@ -73,7 +77,7 @@ export function AddReadingSheet({ room, onClose }: AddReadingSheetProps): ReactN
           />
         )}
       </Stack>
-      <Button label={t('reading.save')} onPress={() => runTask(handleSubmit(saveReading))} />
+      <Button label={t('reading.save')} onPress={submitForm} />
     </Sheet>
   );
 }

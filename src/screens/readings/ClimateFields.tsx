@@ -9,10 +9,14 @@ import { useFormatter } from '../../store/LocalizationProvider';
 import { useLayout } from '../../theme/useLayout';
 
 interface ClimateFieldsProps {
-  control: ClimateForm['control'];
+  form: ClimateForm;
+  onSubmit: () => void;
 }
 
-export function ClimateFields({ control }: ClimateFieldsProps): ReactNode {
+export function ClimateFields({
+  form: { control, setFocus },
+  onSubmit,
+}: ClimateFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { temperatureSymbol } = useFormatter();
   const isRow = !useLayout().hasLargeText;
@@ -25,10 +29,20 @@ export function ClimateFields({ control }: ClimateFieldsProps): ReactNode {
           label={t('common.temperature')}
           unit={temperatureSymbol}
           isSigned
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('rh')}
         />
       </View>
       <View style={isRow && styles.humidity}>
-        <FormNumberField control={control} name="rh" label={t('common.humidity')} unit="%" />
+        <FormNumberField
+          control={control}
+          name="rh"
+          label={t('common.humidity')}
+          unit="%"
+          returnKeyType="done"
+          onSubmitEditing={onSubmit}
+        />
       </View>
     </Stack>
   );

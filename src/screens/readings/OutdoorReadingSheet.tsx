@@ -20,7 +20,7 @@ export function OutdoorReadingSheet({ onClose }: OutdoorReadingSheetProps): Reac
   const { t } = useTranslation();
   const { addManualSnapshot, clearManualSnapshot } = useActions();
   const { runTask } = useTask();
-  const { control, formState, handleSubmit } = useClimateForm(OUTDOOR_TEMP_RANGE_C);
+  const form = useClimateForm(OUTDOOR_TEMP_RANGE_C);
   const hasManualSnapshot = useAppState(
     ({ outdoor, now }) => outdoor?.source === 'manual' && !isSnapshotStale(outdoor.fetchedAt, now),
   );
@@ -35,17 +35,21 @@ export function OutdoorReadingSheet({ onClose }: OutdoorReadingSheetProps): Reac
     onClose();
   }
 
+  function submitForm(): void {
+    void runTask(form.handleSubmit(saveSnapshot));
+  }
+
   return (
     <Sheet
       overline={t('outdoor.title')}
       title={t('outdoor.sheetTitle')}
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
     >
-      <ClimateFields control={control} />
+      <ClimateFields form={form} onSubmit={submitForm} />
       <Text color="textSecondary">{t('outdoor.sheetHint')}</Text>
       <Stack gap="xs">
-        <Button label={t('reading.save')} onPress={() => runTask(handleSubmit(saveSnapshot))} />
+        <Button label={t('reading.save')} onPress={submitForm} />
         {hasManualSnapshot && (
           <Button
             variant="danger"

@@ -64,6 +64,7 @@ export function HubConnectionScreen(): ReactNode {
             placeholder="homeassistant.local:8123"
             keyboardType="url"
             returnKeyType="next"
+            submitBehavior="submit"
             onSubmitEditing={() => setFocus('token')}
           />
           <FormTextField
