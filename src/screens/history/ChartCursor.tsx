@@ -26,10 +26,11 @@ interface PointReadoutProps extends ChartPoint {
 }
 
 const DRAG_THRESHOLD = 8;
+const CURSOR_HIT_DISTANCE = 12;
 
 /**
- * Shows the values under a tap or a horizontal drag; a second tap hides them. One cursor spans both
- * charts, and moving it does not render them again.
+ * Shows the values under a tap or a horizontal drag; a tap on the cursor hides them. One cursor
+ * spans both charts, and moving it does not render them again.
  */
 export function ChartCursor({
   series: { points, range },
@@ -45,14 +46,18 @@ export function ChartCursor({
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => setCursorX(x));
   const tapGesture = Gesture.Tap()
+    .withTestId('chart-tap')
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ x }) => setCursorX(cursorX === null ? x : null));
+    .onStart(({ x }) => {
+      const isOnCursor = cursorX !== null && Math.abs(x - cursorX) <= CURSOR_HIT_DISTANCE;
+      setCursorX(isOnCursor ? null : x);
+    });
   const cursorIndex = cursorX === null ? -1 : findCursorIndex(timeScale, points, cursorX);
   const point = points[cursorIndex];
 
   return (
-    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
       <View collapsable={false} style={styles.charts}>
         {children}
         {point && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ChartCursor } from './ChartCursor';
 import { ChartLegend } from './ChartLegend';
@@ -35,7 +35,7 @@ export function ClimateCharts({
   const { formatNumber, formatRh, formatTemperature, formatTemperatureValue } = useFormatter();
   const unit = useAppState((state) => state.settings.unit);
   const timeScale = createTimeScale(
-    useWindowDimensions().width - HORIZONTAL_INSET,
+    useSafeAreaFrame().width - HORIZONTAL_INSET,
     series.points.length,
   );
   // One point beyond the target range, so that both edges of its band are visible.

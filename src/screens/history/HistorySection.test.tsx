@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { State, type PanGesture } from 'react-native-gesture-handler';
+import { State, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildCompletedSession, buildReading, NOW } from '../../../test/builders';
@@ -9,13 +8,26 @@ import { flushUpdates, pressControl } from '../../../test/renderApp';
 import { launchRoomDetail, submitClimate } from '../../../test/roomScreenHelpers';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 
+/** The charts end here in the mocked frame of 320 pt. */
+const CHART_END_X = 245;
+
 async function dragToChartEnd() {
-  const x = Dimensions.get('window').width;
   act(() =>
     fireGestureHandler<PanGesture>(getByGestureTestId('chart-drag'), [
       { state: State.BEGAN, x: 0 },
       { state: State.ACTIVE, x: 0 },
-      { x },
+      { x: CHART_END_X },
+      { state: State.END, x: CHART_END_X },
+    ]),
+  );
+  await flushUpdates();
+}
+
+async function tapChart(x: number) {
+  act(() =>
+    fireGestureHandler<TapGesture>(getByGestureTestId('chart-tap'), [
+      { state: State.BEGAN, x },
+      { state: State.ACTIVE, x },
       { state: State.END, x },
     ]),
   );
@@ -97,6 +109,24 @@ describe('the touch read-out', () => {
     await dragToChartEnd();
 
     expect(screen.getByText('No reading')).toBeOnTheScreen();
+  });
+
+  it('moves to a tap away from the cursor', async () => {
+    await launchRoomDetail({ readings: [buildReading({ tempC: 21, rh: 65 })] });
+    await tapChart(100);
+
+    await tapChart(CHART_END_X);
+
+    expect(screen.getByText('65 % · 21.0 °C')).toBeOnTheScreen();
+  });
+
+  it('closes on a tap on the cursor', async () => {
+    await launchRoomDetail({ readings: [buildReading({ tempC: 21, rh: 65 })] });
+    await dragToChartEnd();
+
+    await tapChart(CHART_END_X);
+
+    expect(screen.queryByText(/^(today|yesterday) \d/)).not.toBeOnTheScreen();
   });
 
   it('closes when the range changes', async () => {

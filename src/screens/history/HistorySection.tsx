@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +21,10 @@ interface HistorySectionProps {
   room: Room;
 }
 
-export function HistorySection({ room }: HistorySectionProps): ReactNode {
+/** Memoized, because its screen renders at each step of the session length slider. */
+export const HistorySection = memo(function HistorySection({
+  room,
+}: HistorySectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { loadChartSeries } = useActions();
@@ -64,7 +67,7 @@ export function HistorySection({ room }: HistorySectionProps): ReactNode {
       </Card>
     </Section>
   );
-}
+});
 
 function NoReadingsState(): ReactNode {
   const { t } = useTranslation();
