@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import type { ColorName } from '../theme/colors';
+import type { Tone } from '../theme/colors';
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
@@ -11,26 +11,26 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  color?: ColorName;
+  /** Replaces the outline with a tinted fill, for a button inside a field or card. */
+  tone?: Tone;
   isDisabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  color,
-  isDisabled,
-}: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, onPress, tone, isDisabled }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { borderColor: colors.border }]}
+      style={[
+        styles.button,
+        tone
+          ? { backgroundColor: colors[`${tone}Tint`] }
+          : { borderWidth: BORDER_WIDTH, borderColor: colors.border },
+      ]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={22} color={tone} />
     </Touchable>
   );
 }
@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.tile,
-    borderWidth: BORDER_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',

@@ -26,7 +26,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   const signButton = isSigned && (
     <IconButton
       icon="plus-minus-variant"
-      color="primary"
+      tone="primary"
       label={t('form.changeSign', { field: props.label })}
       onPress={() => field.onChange(toggleSign(field.value))}
     />

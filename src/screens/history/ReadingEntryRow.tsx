@@ -42,7 +42,7 @@ export function ReadingEntryRow({ reading, onRemove }: ReadingEntryRowProps): Re
         isManual && (
           <IconButton
             icon="trash-can-outline"
-            color="danger"
+            tone="danger"
             label={t('entries.deleteReading', { time })}
             onPress={confirmRemoval}
           />

@@ -2,15 +2,15 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
+import { MOLD_RISK_APPEARANCES } from './moldRiskAppearances';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { MoldRisk, MoldRiskLevel } from '../../domain/insights/moldRisk';
 import { useFormatter } from '../../store/LocalizationProvider';
-import type { Tone } from '../../theme/colors';
 
 interface MoldRiskCardProps {
   risk: MoldRisk;
@@ -19,20 +19,13 @@ interface MoldRiskCardProps {
 
 type EstimatedRisk = Exclude<MoldRisk, { level: 'unknown' }>;
 
-const LEVEL_APPEARANCES: Record<MoldRiskLevel, { icon: IconName; tone: Tone }> = {
-  unknown: { icon: 'water-outline', tone: 'neutral' },
-  low: { icon: 'water-check-outline', tone: 'primary' },
-  elevated: { icon: 'water-alert-outline', tone: 'accent' },
-  high: { icon: 'water-alert', tone: 'danger' },
-};
-
 const METER_LEVELS: MoldRiskLevel[] = ['low', 'elevated', 'high'];
 const HOURS_PER_DAY = 24;
 
 export function MoldRiskCard({ risk, onPress }: MoldRiskCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatRh, formatTemperature } = useFormatter();
-  const { icon, tone } = LEVEL_APPEARANCES[risk.level];
+  const { icon, tone } = MOLD_RISK_APPEARANCES[risk.level];
   const caption =
     risk.level === 'unknown'
       ? t(`mold.missingInput.${risk.missingInput}`)

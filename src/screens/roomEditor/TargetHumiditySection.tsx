@@ -22,7 +22,9 @@ export function TargetHumiditySection({ control }: RoomFormSectionProps): ReactN
   return (
     <Section
       title={t('editor.targetHumidity')}
-      detail={formatRhRange({ min: minField.value, max: maxField.value })}
+      detail={
+        fieldState.invalid ? undefined : formatRhRange({ min: minField.value, max: maxField.value })
+      }
     >
       <RowGroup>
         <SliderRow

@@ -23,6 +23,7 @@ import { useFormatter } from '../../store/LocalizationProvider';
 import { useAppState } from '../../store/StoreProvider';
 import { SPACING } from '../../theme/metrics';
 import { useLayout } from '../../theme/useLayout';
+import { MOLD_RISK_APPEARANCES } from '../insights/moldRiskAppearances';
 import { SessionChip } from '../timer/SessionChip';
 
 interface RoomRowProps {
@@ -90,8 +91,8 @@ export function RoomRow({ assessedRoom, moldRiskLevel }: RoomRowProps): ReactNod
       )}
       {(moldRiskLevel === 'elevated' || moldRiskLevel === 'high') && (
         <IconLabel
-          icon="water-alert-outline"
-          color="accent"
+          icon={MOLD_RISK_APPEARANCES[moldRiskLevel].icon}
+          color={MOLD_RISK_APPEARANCES[moldRiskLevel].tone}
           label={t(`rooms.moldRisk.${moldRiskLevel}`)}
         />
       )}

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TEMPERATURE_UNITS } from '../../domain/temperature';
 import { useStackNavigation } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreProvider';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useLocationName } from '../location/useLocationName';
 import { ResyncRow } from '../smartHome/ResyncRow';
 import { useSyncCaption } from '../smartHome/useSyncCaption';
@@ -59,5 +60,5 @@ export function HomeSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  unitControl: { width: 104 },
+  unitControl: { width: TEMPERATURE_UNITS.length * MIN_TOUCH_SIZE },
 });
