@@ -33,7 +33,7 @@ export const de: Translation = {
   errors: {
     actionTitle: 'Das hat nicht geklappt',
     actionMessage: 'Bitte versuche es erneut.',
-    retryFailed: 'Das hat noch nicht geholfen',
+    retryFailed: 'Das hat wieder nicht geklappt',
     loadTitle: 'Laden fehlgeschlagen',
     failed: {
       title: 'Casement kann deine Daten nicht öffnen',
@@ -72,7 +72,7 @@ export const de: Translation = {
     warningSummary: '{{warning}} · höchstens {{duration}}',
     aboveTargetRh:
       'Die Feuchte liegt über deinem Ziel von {{target}}, und die Außenluft ist {{difference}} trockener.',
-    outdoorDrier: 'Die Außenluft ist {{difference}} trockener als dieser Raum.',
+    outdoorDrier: 'Die Außenluft ist {{difference}} trockener als die Raumluft.',
     noRecentSession:
       'In den letzten {{hours}} Stunden nicht gelüftet, und die Außenluft ist {{difference}} trockener.',
     rain: {
@@ -278,7 +278,7 @@ export const de: Translation = {
   entries: {
     title: 'Einträge: {{room}}',
     filterLabel: 'Anzeigen',
-    filter: { all: 'Alle', manual: 'Eingaben', sessions: 'Lüften' },
+    filter: { all: 'Alle', manual: 'Eingaben', sessions: 'Gelüftet' },
     session: '{{duration}} gelüftet',
     rhChange: 'Feuchte {{before}} → {{after}}',
     deleteReading: 'Messwert von {{time}} löschen',
@@ -325,7 +325,7 @@ export const de: Translation = {
     peakPending: 'Feuchteste Tageszeit',
     peakNeeded_one: 'Braucht Messwerte an {{count}} weiteren Tag',
     peakNeeded_other: 'Braucht Messwerte an {{count}} weiteren Tagen',
-    rate: 'Nach {{duration}} ist die halbe Luft frisch',
+    rate: 'Nach {{duration}} ist die Luft zur Hälfte frisch',
     rateSource: 'Geschätzt aus {{sessions}} Lüftungen',
     ratePending: 'Wie schnell die Luft frisch wird',
     rateNeeded_one: 'Braucht noch {{count}} Lüftung mit Messwert kurz davor und danach',
@@ -343,9 +343,9 @@ export const de: Translation = {
     closeAt: 'Schließe das Fenster um {{time}}',
     willAlert: 'Du kannst die App verlassen. Wir melden uns.',
     keepsRunning: 'Der Timer läuft weiter, wenn du die App verlässt.',
-    noAlertTitle: 'Es kommt kein Signal',
+    noAlertTitle: 'Du wirst nicht erinnert',
     noAlertMessage: 'Mitteilungen sind für Casement aus.',
-    alertFailedMessage: 'Dein Handy hat das Signal nicht angenommen.',
+    alertFailedMessage: 'Dein Handy konnte die Erinnerung nicht anlegen.',
     heatingTip: 'Dreh die Heizung herunter, solange das Fenster offen ist.',
     draughtTip: 'Öffne auch ein Fenster gegenüber. Durchzug tauscht die Luft viel schneller.',
     extend: '+{{duration}}',
@@ -353,8 +353,8 @@ export const de: Translation = {
     question: 'Fenster zu?',
     endedAt: 'Der Timer endete um {{time}}.',
     stoppedAt: 'Du hast den Timer um {{time}} gestoppt.',
-    streakStart: 'Schließe ab und starte eine Serie.',
-    streakNext: 'Schließe ab und erreiche eine {{days}}-Tage-Serie.',
+    streakStart: 'Mit dieser Lüftung startest du eine Serie.',
+    streakNext: 'Mit dieser Lüftung erreichst du {{days}} Tage in Folge.',
     complete: 'Abschließen',
     discard: 'Verwerfen',
     tooShortTitle: 'Diese Lüftung zählt nicht',
@@ -381,7 +381,7 @@ export const de: Translation = {
     dayNotAired: '{{day}}: nicht gelüftet',
     badges: 'Abzeichen',
     unlockedCount: '{{unlocked}} von {{total}}',
-    unlockedOn: 'Seit {{date}}',
+    unlockedOn: 'Erreicht: {{date}}',
     locked: 'Noch offen',
     unlocked: 'Erreicht',
     almost: 'Fast',
@@ -427,11 +427,11 @@ export const de: Translation = {
     timerTitle: '{{room}}: Fenster schließen',
     timerBody: '{{duration}} frische Luft. Tippe zum Bestätigen.',
     recommendationChannel: 'Lüftungstipps',
-    timerChannel: 'Timer-Signale',
+    timerChannel: 'Timer-Erinnerungen',
     offTitle: 'Mitteilungen sind aus',
-    offMessage: 'Du bekommst keine Tipps und Timer-Signale.',
+    offMessage: 'Du bekommst weder Tipps noch Erinnerungen.',
     turnOn: 'Einschalten',
-    exactAlarmTitle: 'Signale pünktlich erhalten',
+    exactAlarmTitle: 'Pünktliche Mitteilungen',
     exactAlarmMessage: 'Erlaube „Wecker und Erinnerungen“, sonst kann Android sie verzögern.',
     exactAlarmAction: 'Erlauben',
   },
@@ -440,7 +440,8 @@ export const de: Translation = {
     skip: 'Später',
     purpose: {
       title: 'Wissen, wann sich Lüften lohnt',
-      message: 'Frische Luft und trockene Wände, ohne die Straße zu heizen. Ganz ohne Konto.',
+      message:
+        'Frische Luft und trockene Wände, ohne zum Fenster hinaus zu heizen. Ganz ohne Konto.',
       action: 'Los geht’s',
     },
     location: {
@@ -453,13 +454,14 @@ export const de: Translation = {
     notifications: {
       overline: 'Mitteilungen',
       title: 'Ein Tipp im richtigen Moment',
-      message: 'Höchstens vier am Tag, keiner nachts, und ein Signal, wenn das Fenster zu soll.',
+      message:
+        'Höchstens vier am Tag, keiner nachts, und eine Erinnerung, das Fenster zu schließen.',
       action: 'Mitteilungen erlauben',
     },
     smartHome: {
       title: 'Nutze deine Sensoren',
       message:
-        'Tipps, die von selbst kommen, brauchen Sensoren. Keine da? Trage ein, was dein Hygrometer zeigt.',
+        'Automatische Tipps brauchen Sensoren. Keine da? Trage ein, was dein Hygrometer zeigt.',
       withoutSensors: 'Ohne Sensoren weiter',
     },
   },
@@ -470,7 +472,7 @@ export const de: Translation = {
     current: 'Dein Standort ist {{name}}',
     missing: 'Noch kein Standort',
     useDevice: 'Meinen Standort nutzen',
-    useDeviceHint: 'Nur ungefähr, und er bleibt auf deinem Handy',
+    useDeviceHint: 'Nur ungefähr, bleibt auf deinem Handy',
     locating: 'Standort wird gesucht…',
     denied: { title: 'Standortzugriff ist aus', message: 'Wähle stattdessen eine Stadt.' },
     unavailable: {
@@ -481,7 +483,7 @@ export const de: Translation = {
     searchHint: 'Geht auch offline. Die nächste größere Stadt genügt.',
     noResults: {
       title: 'Keine Stadt gefunden',
-      message: 'Versuche eine größere in der Nähe oder gib Koordinaten ein.',
+      message: 'Suche eine größere Stadt in der Nähe oder gib Koordinaten ein.',
     },
     enterCoordinates: 'Koordinaten eingeben',
     latitude: 'Breitengrad',
@@ -494,7 +496,7 @@ export const de: Translation = {
     connectHint: 'Messwerte von deinen eigenen Sensoren',
     notConnected: 'Nicht verbunden',
     connected: 'Verbunden',
-    notUpdating: 'Sensoren liefern nichts',
+    notUpdating: 'Keine neuen Sensorwerte',
     found: 'Räume und Sensoren',
     sensorCount_one: '{{count}} Sensor',
     sensorCount_other: '{{count}} Sensoren',
@@ -514,7 +516,7 @@ export const de: Translation = {
     reconnect: 'Adresse oder Token ändern',
     disconnect: 'Trennen',
     disconnectTitle: 'Smart Home trennen?',
-    disconnectMessage: 'Die Sensoren liefern nichts mehr. Deine Räume und ihr Verlauf bleiben.',
+    disconnectMessage: 'Es kommen keine Sensorwerte mehr. Deine Räume und ihr Verlauf bleiben.',
     accessDenied: {
       title: 'Zugriff auf das Smart Home abgelehnt',
       message:
@@ -578,7 +580,7 @@ export const de: Translation = {
     quietOff: 'Aus',
     quietStart: 'Von',
     quietEnd: 'Bis',
-    quietHint: 'Timer-Signale kommen trotzdem. Zwei gleiche Zeiten schalten die Ruhezeit aus.',
+    quietHint: 'Der Timer meldet sich trotzdem. Zwei gleiche Zeiten schalten die Ruhezeit aus.',
     maxPerDay: 'Tipps pro Tag, höchstens',
     cooldown: 'Pause zwischen Tipps je Raum',
     home: 'Zuhause',

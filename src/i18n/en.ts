@@ -30,7 +30,7 @@ export const en = {
   errors: {
     actionTitle: 'That didn’t work',
     actionMessage: 'Please try again.',
-    retryFailed: 'That didn’t help yet',
+    retryFailed: 'That still didn’t work',
     loadTitle: 'Couldn’t load this',
     failed: {
       title: 'Casement can’t open your data',
@@ -315,7 +315,7 @@ export const en = {
     title: 'This room’s pattern',
     peak: 'Dampest around {{time}}',
     peakSource: 'From the last {{days}} days',
-    noPeak: 'No dampest time of day stands out',
+    noPeak: 'No time of day is clearly damper',
     peakPending: 'Dampest time of day',
     peakNeeded_one: 'Needs readings on {{count}} more day',
     peakNeeded_other: 'Needs readings on {{count}} more days',
@@ -337,7 +337,7 @@ export const en = {
     closeAt: 'Close the window at {{time}}',
     willAlert: 'You can leave the app. We’ll let you know.',
     keepsRunning: 'The timer keeps running if you leave the app.',
-    noAlertTitle: 'No alert will come',
+    noAlertTitle: 'You won’t get an alert',
     noAlertMessage: 'Notifications are off for Casement.',
     alertFailedMessage: 'Your phone didn’t accept the alert.',
     heatingTip: 'Turn the radiator down while the window is open.',
@@ -454,7 +454,7 @@ export const en = {
     smartHome: {
       title: 'Bring your sensors',
       message:
-        'Unprompted tips need sensors, and we find yours room by room. No sensors? Type in what your hygrometer shows.',
+        'Automatic tips need sensors, so we’ll look for yours. No sensors? Type in what your hygrometer shows.',
       withoutSensors: 'Continue without sensors',
     },
   },
@@ -551,7 +551,7 @@ export const en = {
     addressMissing: 'Enter the address of your Home Assistant.',
     token: 'Long-lived access token',
     tokenHint: 'In Home Assistant, open your profile, then Security, then Create token.',
-    tokenMissing: 'Paste the token that you created.',
+    tokenMissing: 'Paste the token you created.',
     tokenStorage: 'The token is kept in your phone’s secure storage.',
     connect: 'Connect',
     connecting: 'Looking for your sensors…',

@@ -16,7 +16,7 @@ describe('with one reading', () => {
 describe('with 8 days of hourly readings at 50 %', () => {
   it.each([
     { morningRh: 70, expectedText: 'Dampest around 07:00' },
-    { morningRh: 51, expectedText: 'No dampest time of day stands out' },
+    { morningRh: 51, expectedText: 'No time of day is clearly damper' },
   ])('shows "$expectedText" for $morningRh % at 07:00', async ({ morningRh, expectedText }) => {
     const readings = Array.from({ length: 8 * 24 }, (_, index) => {
       const takenAt = NOW - index * HOUR_MS;

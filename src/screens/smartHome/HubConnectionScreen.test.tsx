@@ -63,7 +63,7 @@ describe('opened from Settings', () => {
     await submitCredentials('', ' ');
 
     expect(screen.getByText('Enter the address of your Home Assistant.')).toBeOnTheScreen();
-    expect(screen.getByText('Paste the token that you created.')).toBeOnTheScreen();
+    expect(screen.getByText('Paste the token you created.')).toBeOnTheScreen();
   });
 
   it.each([

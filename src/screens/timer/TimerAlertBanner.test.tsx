@@ -34,7 +34,7 @@ describe('without the notification permission', () => {
 
     await startTimer();
 
-    expect(screen.getByText('No alert will come')).toBeOnTheScreen();
+    expect(screen.getByText('You won’t get an alert')).toBeOnTheScreen();
     expect(dependencies.notifier.scheduled).toEqual([]);
   });
 
@@ -44,7 +44,7 @@ describe('without the notification permission', () => {
 
     await pressControl('Turn on');
 
-    expect(screen.queryByText('No alert will come')).toBeNull();
+    expect(screen.queryByText('You won’t get an alert')).toBeNull();
     expect(listActiveNotificationIds(dependencies)).toEqual(['timer:bedroom']);
   });
 
@@ -56,7 +56,7 @@ describe('without the notification permission', () => {
     await resumeAppAfter(() => (dependencies.notifier.permission = 'granted'));
 
     expect(dependencies.openedSettingsPages).toEqual(['app']);
-    expect(screen.queryByText('No alert will come')).toBeNull();
+    expect(screen.queryByText('You won’t get an alert')).toBeNull();
     expect(listActiveNotificationIds(dependencies)).toEqual(['timer:bedroom']);
   });
 });
@@ -114,7 +114,7 @@ describe('notifier faults', () => {
 
     await pressControl('Try again');
 
-    expect(screen.queryByText('No alert will come')).toBeNull();
+    expect(screen.queryByText('You won’t get an alert')).toBeNull();
     expect(listActiveNotificationIds(dependencies)).toEqual(['timer:bedroom']);
   });
 
