@@ -3,16 +3,15 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AlertDialog } from './browser/AlertDialog';
 import { BROWSER_CONTROLS } from './browser/browserControls';
 import { NotificationBanner } from './browser/NotificationBanner';
+import { SingleTabGuard } from './browser/SingleTabGuard';
 import { createDevDependencies, IS_BROWSER } from './devDependencies';
+import { DevEffects } from './DevEffects';
 import { configureFakes, fakeSmartHome } from './devFakes';
 import { useDevState, type DevOptions } from './devOptions';
-import { RECORDED_LOCATION } from './fakeWeather';
 import { DevMenu } from './menu/DevMenu';
 import { App } from '../src/App';
 import { NativeControlsContext } from '../src/components/NativeControlsContext';
-import { getHomeLocation } from '../src/domain/location';
 import { MINUTE_MS } from '../src/domain/time';
-import { useActions, useAppState } from '../src/store/StoreProvider';
 
 export function DevApp(): ReactNode {
   const [isHydrated, setIsHydrated] = useState(false);
@@ -31,7 +30,9 @@ export function DevApp(): ReactNode {
   if (!isHydrated) return null;
   const app = <AppInstance key={launchKey} />;
   return IS_BROWSER ? (
-    <NativeControlsContext value={BROWSER_CONTROLS}>{app}</NativeControlsContext>
+    <SingleTabGuard>
+      <NativeControlsContext value={BROWSER_CONTROLS}>{app}</NativeControlsContext>
+    </SingleTabGuard>
   ) : (
     app
   );
@@ -56,26 +57,4 @@ function AppInstance(): ReactNode {
       {IS_BROWSER && <AlertDialog />}
     </App>
   );
-}
-
-/** Presets the city of the recorded weather, and refreshes the app when a dev option changes. */
-function DevEffects(): null {
-  const { openApp, setManualLocation } = useActions();
-  const hasWeather = useDevState((state) => state.weatherMode !== 'none');
-  const needsLocation = useAppState(
-    (state) => state.openStatus === 'ready' && !getHomeLocation(state.settings),
-  );
-
-  useEffect(() => {
-    if (hasWeather && needsLocation) void setManualLocation(RECORDED_LOCATION);
-  }, [hasWeather, needsLocation, setManualLocation]);
-  useEffect(
-    () =>
-      useDevState.subscribe((state, previousState) => {
-        if (state.isNotificationPromptAnswered === previousState.isNotificationPromptAnswered)
-          void openApp();
-      }),
-    [openApp],
-  );
-  return null;
 }

@@ -7,6 +7,7 @@ import { useDevState } from './devOptions';
 import type { Database } from '../src/database/database';
 import { NewerSchemaError } from '../src/database/migrateSchema';
 import { MIGRATIONS } from '../src/database/migrations';
+import type { DeviceLocale } from '../src/platform/deviceLocale';
 import { secureCredentialStore } from '../src/platform/expo/secureCredentialStore';
 import { createHomeAssistant } from '../src/platform/homeAssistant/homeAssistant';
 import type { Notifier } from '../src/platform/notifier';
@@ -40,6 +41,7 @@ function createBrowserStandIns(): Partial<Dependencies> {
   return {
     notifier: bannerNotifier,
     locationSource: fakeLocationSource,
+    getDeviceLocale: getBrowserLocale,
     systemSettings: {
       ...releaseDependencies.systemSettings,
       openAppSettings: async () => {
@@ -47,6 +49,13 @@ function createBrowserStandIns(): Partial<Dependencies> {
       },
     },
   };
+}
+
+/** In a browser, expo-localization reports no clock format. */
+function getBrowserLocale(): DeviceLocale {
+  const locale = releaseDependencies.getDeviceLocale();
+  const hourFormat = new Intl.DateTimeFormat(locale.languageTag, { hour: 'numeric' });
+  return { ...locale, uses24HourClock: !hourFormat.resolvedOptions().hour12 };
 }
 
 /** The operating system schedules by the real clock. */

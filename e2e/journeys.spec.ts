@@ -81,3 +81,32 @@ test('a manual outdoor reading restores the advice while offline', async ({ app,
 
   await expect(page.getByText('Open wide for 5 min')).toBeVisible();
 });
+
+test('a second tab opens the database after the first tab closes', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.launchApp();
+  await app.skipOnboarding();
+  await app.addRoom('Bedroom');
+  await app.waitForText('No reading yet');
+  const secondPage = await context.newPage();
+  await secondPage.goto('/');
+  await expect(secondPage.getByText('The preview is open in another tab')).toBeVisible();
+
+  await page.close();
+
+  await expect(secondPage.getByRole('button', { name: /^Bedroom/ })).toBeVisible();
+});
+
+test('the charts fit their card in a window of 1200 px', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1200, height: 1200 });
+  await app.launchApp();
+  await app.skipOnboarding();
+
+  await addHumidBedroom(app);
+
+  const latestReadingDot = page.getByRole('img', { name: /^Humidity/ }).locator('circle');
+  await expect(latestReadingDot).toBeInViewport();
+});

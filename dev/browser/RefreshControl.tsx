@@ -1,26 +1,31 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type PointerEvent, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type RefreshControlProps } from 'react-native';
 
 import { SPACING } from '../../src/theme/metrics';
 
 const PULL_DISTANCE = 100;
 
-/** react-native-web passes the scroll view as `children`. A downward drag refreshes. */
+/** react-native-web passes the scroll view as `children`. A drag down from its top refreshes. */
 export function RefreshControl({
   refreshing,
   onRefresh,
   tintColor,
   children,
 }: RefreshControlProps): ReactNode {
-  const startYRef = useRef(0);
+  const startYRef = useRef<number | null>(null);
+
+  function startDrag({ clientY, currentTarget }: PointerEvent): void {
+    const isAtTop = currentTarget.lastElementChild?.scrollTop === 0;
+    startYRef.current = isAtTop ? clientY : null;
+  }
 
   function finishDrag(endY = 0): void {
-    if (endY - startYRef.current > PULL_DISTANCE) onRefresh?.();
+    if (startYRef.current !== null && endY - startYRef.current > PULL_DISTANCE) onRefresh?.();
   }
 
   return (
     <div
-      onPointerDownCapture={({ clientY }) => (startYRef.current = clientY)}
+      onPointerDownCapture={startDrag}
       onMouseUpCapture={({ clientY }) => finishDrag(clientY)}
       onTouchEndCapture={({ changedTouches }) => finishDrag(changedTouches[0]?.clientY)}
       style={{
