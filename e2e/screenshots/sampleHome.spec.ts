@@ -49,6 +49,16 @@ test('room detail', async ({ app, page, captureScreen, captureFullScreen }) => {
   await captureScreen('entries-airings');
 });
 
+test('notification', async ({ app, captureScreen }) => {
+  const { t, pressControl } = app;
+  await pressControl(t('tabs.settings'), 'tab');
+  await pressControl(t('notifications.turnOn'));
+  await pressControl(t('tabs.rooms'), 'tab');
+  for (const name of ['Dev menu', '+5 min', 'Close dev menu']) await pressControl(name);
+  await app.waitForText(t('roomDetail.snooze'));
+  await captureScreen('notification');
+});
+
 test('room editor', async ({ app, captureScreen, captureFullScreen }) => {
   const { t, pressControl } = app;
   await pressControl(/^Bathroom/);

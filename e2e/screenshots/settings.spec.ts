@@ -35,10 +35,6 @@ test('settings and smart home', async ({ app, captureScreen, captureFullScreen }
   await pressControl(t('notifications.turnOn'));
   await pressControl(matchPrefix(t('smartHome.resync')));
   await captureScreen('settings-resynced');
-  await pressControl('Dev menu');
-  await pressControl('+5 min');
-  await pressControl('Close dev menu');
-  await captureScreen('notification');
 });
 
 test('hub connection', async ({ app, page, captureScreen }) => {
