@@ -381,7 +381,7 @@ export const de: Translation = {
     dayNotAired: '{{day}}: nicht gelüftet',
     badges: 'Abzeichen',
     unlockedCount: '{{unlocked}} von {{total}}',
-    unlockedOn: 'Erreicht: {{date}}',
+    unlockedOn: 'Seit {{date}}',
     locked: 'Noch offen',
     unlocked: 'Erreicht',
     almost: 'Fast',
