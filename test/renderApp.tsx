@@ -27,7 +27,7 @@ afterEach(() => {
 });
 
 /** Test dependencies whose database holds `fixture` and the location of the recorded weather. */
-export async function createSeededDependencies(fixture: Fixture = {}) {
+export async function createAppDependencies(fixture: Fixture = {}) {
   const dependencies = createTestDependencies();
   await seedDatabase(dependencies.database, {
     ...fixture,
@@ -42,7 +42,7 @@ export async function renderApp(dependencies: Dependencies) {
 }
 
 export async function launchApp(fixture?: Fixture) {
-  const dependencies = await createSeededDependencies(fixture);
+  const dependencies = await createAppDependencies(fixture);
   await renderApp(dependencies);
   return dependencies;
 }

@@ -11,7 +11,7 @@ import {
 } from '../../test/builders';
 import {
   changeAppState,
-  createSeededDependencies,
+  createAppDependencies,
   flushUpdates,
   launchApp,
   pressControl,
@@ -48,7 +48,7 @@ describe.each([
   { appState: 'on a cold start', isColdStart: true },
 ])('a response to a recommendation $appState', ({ isColdStart }) => {
   async function launchWithAction(action: NotificationResponse['action']) {
-    const dependencies = await createSeededDependencies(FIXTURE);
+    const dependencies = await createAppDependencies(FIXTURE);
     if (isColdStart) dependencies.notifier.emitResponse(buildResponse({ action }));
     await renderApp(dependencies);
     if (!isColdStart) await emitResponse(dependencies, { action });
@@ -117,7 +117,7 @@ describe('a response to a timer alert', () => {
   });
 
   it('opens the prompt once on a cold start', async () => {
-    const dependencies = await createSeededDependencies(fixture);
+    const dependencies = await createAppDependencies(fixture);
     dependencies.clock.setNow(NOW + 11 * MINUTE_MS);
     dependencies.notifier.emitResponse(buildResponse({ kind: 'timer' }));
 

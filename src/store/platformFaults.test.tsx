@@ -5,7 +5,7 @@ import { buildReading, buildRoom } from '../../test/builders';
 import {
   advanceTimers,
   createPendingPromise,
-  createSeededDependencies,
+  createAppDependencies,
   pressControl,
   renderApp,
   resumeAppAfter,
@@ -31,7 +31,7 @@ const SYNC_METHODS = [
 let dependencies: TestDependencies;
 
 beforeEach(async () => {
-  dependencies = await createSeededDependencies({
+  dependencies = await createAppDependencies({
     settings: { useDeviceLocation: true, deviceLat: 51.3, deviceLon: 12.4 },
     rooms: [buildRoom({ name: 'Office' })],
     readings: [buildReading({ tempC: 21, rh: 65 })],

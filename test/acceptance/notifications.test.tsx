@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { RECORDED_CONDITIONS } from '../../dev/fakeWeather';
 import { seedDatabase } from '../../dev/seedDatabase';
 import { buildReading, buildRoom, parseLocalTime } from '../builders';
-import { createSeededDependencies, launchApp, renderApp, resumeAppAfter } from '../renderApp';
+import { createAppDependencies, launchApp, renderApp, resumeAppAfter } from '../renderApp';
 
 describe('acceptance check 4: 21 °C and 65 % indoors while isDay is false', () => {
   it.each([
@@ -12,7 +12,7 @@ describe('acceptance check 4: 21 °C and 65 % indoors while isDay is false', () 
   ])(
     'shows "$expectedChip" and sends $expectedCount notifications when daylightOnly is $daylightOnly',
     async ({ daylightOnly, expectedChip, expectedCount }) => {
-      const dependencies = await createSeededDependencies({
+      const dependencies = await createAppDependencies({
         settings: { daylightOnly },
         rooms: [buildRoom()],
         readings: [buildReading({ tempC: 21, rh: 65 })],

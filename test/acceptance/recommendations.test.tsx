@@ -4,13 +4,7 @@ import { RECORDED_CONDITIONS } from '../../dev/fakeWeather';
 import { HOUR_MS } from '../../src/domain/time';
 import { buildReading, buildRoom, buildSnapshot, NOW } from '../builders';
 import { createFakeFlagStore } from '../fakeFlagStore';
-import {
-  createSeededDependencies,
-  enterText,
-  launchApp,
-  pressControl,
-  renderApp,
-} from '../renderApp';
+import { createAppDependencies, enterText, launchApp, pressControl, renderApp } from '../renderApp';
 import { submitClimate } from '../roomScreenHelpers';
 import { createTestDependencies } from '../testDependencies';
 
@@ -69,7 +63,7 @@ describe('acceptance check 2: 21 °C and 65 % indoors, 5 °C and 80 % outdoors',
 
 describe('acceptance check 3: 22 °C and 50 % indoors, 24 °C and 80 % outdoors', () => {
   it('shows "Not worth it"', async () => {
-    const dependencies = await createSeededDependencies({ rooms: [buildRoom()] });
+    const dependencies = await createAppDependencies({ rooms: [buildRoom()] });
     dependencies.weatherSource.conditions = { ...RECORDED_CONDITIONS, tempC: 24, rh: 80 };
     await renderApp(dependencies);
 
@@ -81,7 +75,7 @@ describe('acceptance check 3: 22 °C and 50 % indoors, 24 °C and 80 % outdoors'
 
 describe('acceptance check 11: offline with a snapshot older than 2 h', () => {
   beforeEach(async () => {
-    const dependencies = await createSeededDependencies({
+    const dependencies = await createAppDependencies({
       rooms: [buildRoom()],
       readings: [buildReading()],
       snapshots: [buildSnapshot({ fetchedAt: NOW - 3 * HOUR_MS })],

@@ -5,7 +5,7 @@ import type { DeviceLocale } from '../../src/platform/deviceLocale';
 import { buildReading, buildRoom, parseLocalTime } from '../builders';
 import {
   changeAppState,
-  createSeededDependencies,
+  createAppDependencies,
   enterText,
   pressControl,
   renderApp,
@@ -21,7 +21,7 @@ import {
 } from '../testDependencies';
 
 async function launchWithLocale(locale: DeviceLocale, fixture: Fixture) {
-  const dependencies = await createSeededDependencies({ rooms: [buildRoom()], ...fixture });
+  const dependencies = await createAppDependencies({ rooms: [buildRoom()], ...fixture });
   await renderApp({ ...dependencies, getDeviceLocale: () => locale });
   return dependencies;
 }

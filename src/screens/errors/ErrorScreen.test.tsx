@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRoom } from '../../../test/builders';
-import { createSeededDependencies, pressControl, renderApp } from '../../../test/renderApp';
+import { createAppDependencies, pressControl, renderApp } from '../../../test/renderApp';
 import { getRoomRow } from '../../../test/roomScreenHelpers';
 import { listTableRows, rejectNextCommit } from '../../../test/storedState';
 import { createTestDependencies, type TestDependencies } from '../../../test/testDependencies';
@@ -15,7 +15,7 @@ let dependencies: TestDependencies;
 
 describe('when the database fails to open once', () => {
   beforeEach(async () => {
-    dependencies = await createSeededDependencies({ rooms: [buildRoom()] });
+    dependencies = await createAppDependencies({ rooms: [buildRoom()] });
     const openConnection = jest
       .fn(async () => dependencies.connection)
       .mockRejectedValueOnce(new Error('unable to open database file'));
@@ -55,7 +55,7 @@ describe('when the migration from user_version 1 fails once', () => {
 
 describe('when user_version is newer than the app supports', () => {
   beforeEach(async () => {
-    dependencies = await createSeededDependencies({ rooms: [buildRoom()] });
+    dependencies = await createAppDependencies({ rooms: [buildRoom()] });
     const { connection } = dependencies;
     await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
     await renderApp({ ...dependencies, database: createDatabase(async () => connection) });
@@ -76,7 +76,7 @@ describe('when a component throws during a render', () => {
   const error = new Error('RoomRow failed to render');
 
   beforeEach(async () => {
-    dependencies = await createSeededDependencies({ rooms: [buildRoom()] });
+    dependencies = await createAppDependencies({ rooms: [buildRoom()] });
     const renderSpy = jest.spyOn(roomRowModule, 'RoomRow').mockImplementation(() => {
       throw error;
     });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildReading, buildRoom, buildSnapshot, NOW } from '../../../test/builders';
-import { createSeededDependencies, pressControl, renderApp } from '../../../test/renderApp';
+import { createAppDependencies, pressControl, renderApp } from '../../../test/renderApp';
 import { launchRoomDetail } from '../../../test/roomScreenHelpers';
 import { HOUR_MS } from '../../domain/time';
 
@@ -71,7 +71,7 @@ describe('with a missing input', () => {
   });
 
   it('asks for an outdoor snapshot', async () => {
-    const dependencies = await createSeededDependencies({
+    const dependencies = await createAppDependencies({
       rooms: [buildRoom()],
       readings: [buildReading()],
     });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { RECORDED_CONDITIONS, type WeatherConditions } from '../../../dev/fakeWeather';
 import { buildReading, buildRoom, NOW } from '../../../test/builders';
-import { createSeededDependencies, pressControl, renderApp } from '../../../test/renderApp';
+import { createAppDependencies, pressControl, renderApp } from '../../../test/renderApp';
 import { launchRoomDetail } from '../../../test/roomScreenHelpers';
 import type { Reading } from '../../domain/reading';
 import { HOUR_MS } from '../../domain/time';
 
 async function launchWithConditions(indoor: Partial<Reading>, outdoor: Partial<WeatherConditions>) {
-  const dependencies = await createSeededDependencies({
+  const dependencies = await createAppDependencies({
     rooms: [buildRoom()],
     readings: [buildReading(indoor)],
   });

@@ -4,7 +4,7 @@ import { buildReading, buildRoom, buildSnapshot, NOW } from '../../../test/build
 import {
   advanceTimers,
   changeAppState,
-  createSeededDependencies,
+  createAppDependencies,
   launchApp,
   pressControl,
   renderApp,
@@ -30,7 +30,7 @@ describe('with a weather error and a snapshot from 1 h ago', () => {
   let dependencies: TestDependencies;
 
   beforeEach(async () => {
-    dependencies = await createSeededDependencies({
+    dependencies = await createAppDependencies({
       rooms: [buildRoom()],
       readings: [buildReading()],
       snapshots: [buildSnapshot({ fetchedAt: NOW - HOUR_MS })],
@@ -56,7 +56,7 @@ describe('with a weather error and a snapshot from 1 h ago', () => {
 
 describe('with a weather request that never settles', () => {
   beforeEach(async () => {
-    const dependencies = await createSeededDependencies({ rooms: [buildRoom()] });
+    const dependencies = await createAppDependencies({ rooms: [buildRoom()] });
     dependencies.weatherSource.getCurrent = () => new Promise(() => {});
     await renderApp(dependencies);
   });
@@ -84,7 +84,7 @@ describe('with a weather request that never settles', () => {
 
 describe('without a weather source, as in the release build', () => {
   beforeEach(async () => {
-    const dependencies = await createSeededDependencies({
+    const dependencies = await createAppDependencies({
       rooms: [buildRoom()],
       readings: [buildReading({ tempC: 21, rh: 65 })],
     });

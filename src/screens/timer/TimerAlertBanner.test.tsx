@@ -4,7 +4,7 @@ import { buildRoom, NOW } from '../../../test/builders';
 import {
   advanceTimers,
   createPendingPromise,
-  createSeededDependencies,
+  createAppDependencies,
   flushUpdates,
   pressControl,
   quitApp,
@@ -19,7 +19,7 @@ import { NOTIFIER_TIMEOUT_MS } from '../../services/notifications';
 let dependencies: TestDependencies;
 
 beforeEach(async () => {
-  dependencies = await createSeededDependencies({ rooms: [buildRoom({ defaultSessionMin: 10 })] });
+  dependencies = await createAppDependencies({ rooms: [buildRoom({ defaultSessionMin: 10 })] });
 });
 
 async function startTimer() {
